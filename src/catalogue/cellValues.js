@@ -1,0 +1,52 @@
+import { getColumn } from './columns';
+import { KIND_LABELS } from './kinds';
+
+/** Returns a reader that combines two cells, or null when either is blank. */
+function combineCells(firstKey, secondKey, combine) {
+  return (entry, entryEdits) => {
+    const first = getCellValue(entry, entryEdits, firstKey);
+    const second = getCellValue(entry, entryEdits, secondKey);
+    return first === null || second === null ? null : combine(first, second);
+  };
+}
+
+const DERIVED_VALUE_READERS = {
+  kind: entry =>
+    entry.readStatus === 'unreadable' && !entry.isDirectory
+      ? null
+      : KIND_LABELS[entry.kind],
+  dimensions: combineCells(
+    'pixelWidth',
+    'pixelHeight',
+    (width, height) => `${width} × ${height}`,
+  ),
+  totalPixels: combineCells(
+    'pixelWidth',
+    'pixelHeight',
+    (width, height) => width * height,
+  ),
+  mapsUrl: combineCells(
+    'latitude',
+    'longitude',
+    (latitude, longitude) =>
+      `https://www.openstreetmap.org/?mlat=${latitude}&mlon=${longitude}`,
+  ),
+};
+
+/**
+ * Returns the value that the table, filters, sort and exports use for a cell,
+ * or null for a blank. `entryEdits` is `edits.get(entry.key)` and may be undefined.
+ */
+export function getCellValue(entry, entryEdits, columnKey) {
+  if (entryEdits !== undefined && entryEdits[columnKey] !== undefined) {
+    return entryEdits[columnKey];
+  }
+  switch (getColumn(columnKey).source) {
+    case 'metadata':
+      return entry.metadata[columnKey] ?? null;
+    case 'entry':
+      return entry[columnKey];
+    default:
+      return DERIVED_VALUE_READERS[columnKey](entry, entryEdits);
+  }
+}

@@ -1,0 +1,28 @@
+import { throwIfAborted } from './errors';
+
+const TIME_SLICE_MS = 30;
+
+/** React Native runs `setImmediate` as a microtask, so only a timer lets input and rendering through. */
+export function yieldToEventLoop() {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}
+
+/**
+ * Splits a long loop into time slices. `isExpired` is synchronous, so a loop
+ * pays for a promise only when it yields:
+ *
+ *     if (timeSlicer.isExpired()) await timeSlicer.yieldControl();
+ *
+ * `yieldControl` rejects with CANCELLED once `signal` is aborted.
+ */
+export function createTimeSlicer(signal) {
+  let deadline = Date.now() + TIME_SLICE_MS;
+  return {
+    isExpired: () => Date.now() >= deadline,
+    async yieldControl() {
+      await yieldToEventLoop();
+      throwIfAborted(signal);
+      deadline = Date.now() + TIME_SLICE_MS;
+    },
+  };
+}
