@@ -1,0 +1,33 @@
+export function createDataView(bytes) {
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+}
+
+/** Returns one character per byte in [start, end), for signatures and ISO 8859-1 text. */
+export function decodeLatin1(bytes, start = 0, end = bytes.length) {
+  const CHUNK_LENGTH = 8192;
+  const limit = Math.min(end, bytes.length);
+  let text = '';
+  for (let offset = start; offset < limit; offset += CHUNK_LENGTH) {
+    const chunk = bytes.subarray(
+      offset,
+      Math.min(offset + CHUNK_LENGTH, limit),
+    );
+    text += String.fromCharCode.apply(null, chunk);
+  }
+  return text;
+}
+
+export function concatenateBytes(chunks) {
+  if (chunks.length === 1) {
+    return chunks[0];
+  }
+  const bytes = new Uint8Array(
+    chunks.reduce((total, chunk) => total + chunk.length, 0),
+  );
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}

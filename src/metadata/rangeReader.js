@@ -1,0 +1,123 @@
+import { createError, ErrorCode, throwIfAborted } from '../runtime/errors';
+import { createTimeSlicer } from '../runtime/timeSlicer';
+import { concatenateBytes } from './bytes';
+import { MAX_PARSE_MS, MAX_READ_BYTES, MAX_READ_COUNT } from './limits';
+
+// On a phone, decoding 16 KB costs about as much as the call that reads it.
+const MIN_READ_BYTES = 16 * 1024;
+const MAX_READ_AHEAD_BYTES = 256 * 1024;
+
+function checkLimit(name, value, limit) {
+  if (value > limit) {
+    throw createError(
+      ErrorCode.LIMIT_EXCEEDED,
+      `readBytes: ${name} ${value} exceeds the limit ${limit}`,
+    );
+  }
+}
+
+/**
+ * Gives parsers random access to one file through few, small file system reads.
+ * Every byte read stays cached for the life of the reader.
+ */
+export function createRangeReader({ fileSystem, uri, sizeBytes, signal }) {
+  const segments = [];
+  let readCount = 0;
+  let readByteCount = 0;
+  let readAheadBytes = MIN_READ_BYTES;
+  let deadline = Date.now() + MAX_PARSE_MS;
+  let timeSlicer = createTimeSlicer(signal);
+  let fileSystemError = null;
+
+  function findSegment(offset) {
+    for (let index = segments.length - 1; index >= 0; index--) {
+      if (segments[index].start <= offset && offset < segments[index].end) {
+        return segments[index];
+      }
+    }
+    return null;
+  }
+
+  /** Widens a cache miss to the range worth reading, without overlapping the cache. */
+  function planRead(offset, requestEnd) {
+    let gapStart = 0;
+    let gapEnd = sizeBytes;
+    for (const segment of segments) {
+      if (segment.end <= offset) {
+        gapStart = Math.max(gapStart, segment.end);
+      } else {
+        gapEnd = Math.min(gapEnd, segment.start);
+      }
+    }
+    const isSequential = offset === gapStart && offset > 0;
+    readAheadBytes = isSequential
+      ? Math.min(readAheadBytes * 2, MAX_READ_AHEAD_BYTES)
+      : MIN_READ_BYTES;
+    const readAheadEnd = Math.max(requestEnd, offset + readAheadBytes);
+    const end = gapEnd - readAheadEnd < MIN_READ_BYTES ? gapEnd : readAheadEnd;
+    // Parsers move backwards from a trailer, so a short range grows that way.
+    const start = Math.max(gapStart, Math.min(offset, end - MIN_READ_BYTES));
+    return { start, end };
+  }
+
+  async function loadSegment({ start, end }) {
+    checkLimit('readCount', readCount + 1, MAX_READ_COUNT);
+    checkLimit('readByteCount', readByteCount + end - start, MAX_READ_BYTES);
+    readCount++;
+    readByteCount += end - start;
+    const startedAt = Date.now();
+    try {
+      const bytes = await fileSystem.readRange(uri, start, end - start);
+      const segment = { start, end, bytes };
+      segments.push(segment);
+      return segment;
+    } catch (error) {
+      fileSystemError = error;
+      throw error;
+    } finally {
+      deadline += Date.now() - startedAt;
+      timeSlicer = createTimeSlicer(signal);
+    }
+  }
+
+  /** Throws the cancellation or file system error, even if a parser caught it. */
+  function throwIfFailed() {
+    throwIfAborted(signal);
+    if (fileSystemError !== null) {
+      throw fileSystemError;
+    }
+  }
+
+  /**
+   * Resolves to the bytes at [offset, offset + length), fewer only at the end of
+   * the file. The result may be a view of the cache and must not be modified.
+   */
+  async function readBytes(offset, length) {
+    throwIfFailed();
+    if (!(Number.isInteger(offset) && offset >= 0 && length >= 0)) {
+      throw createError(
+        ErrorCode.DATA_CORRUPT,
+        `readBytes: invalid range, offset ${offset}, length ${length}`,
+      );
+    }
+    if (timeSlicer.isExpired()) {
+      const parseMs = Date.now() - deadline + MAX_PARSE_MS;
+      checkLimit('parseMs', parseMs, MAX_PARSE_MS);
+      await timeSlicer.yieldControl();
+    }
+    const end = Math.min(offset + length, sizeBytes);
+    checkLimit('length', end - offset, MAX_READ_BYTES);
+    const chunks = [];
+    for (let position = offset; position < end;) {
+      const segment =
+        findSegment(position) ?? (await loadSegment(planRead(position, end)));
+      chunks.push(
+        segment.bytes.subarray(position - segment.start, end - segment.start),
+      );
+      position = segment.end;
+    }
+    return concatenateBytes(chunks);
+  }
+
+  return { sizeBytes, readBytes, throwIfFailed };
+}
