@@ -1,12 +1,15 @@
 import { getColumn } from './columns';
-import { KIND_LABELS } from './kinds';
+import { findKindByLabel, KIND_LABELS } from './kinds';
 
 /** Returns a reader that combines two cells, or null when either is blank. */
 function combineCells(firstKey, secondKey, combine) {
   return (entry, entryEdits) => {
     const first = getCellValue(entry, entryEdits, firstKey);
+    if (first === null) {
+      return null;
+    }
     const second = getCellValue(entry, entryEdits, secondKey);
-    return first === null || second === null ? null : combine(first, second);
+    return second === null ? null : combine(first, second);
   };
 }
 
@@ -49,4 +52,15 @@ export function getCellValue(entry, entryEdits, columnKey) {
     default:
       return DERIVED_VALUE_READERS[columnKey](entry, entryEdits);
   }
+}
+
+/** Returns the kind that filters and the summary use. An edited Kind that names no kind makes a file 'other'. */
+export function getEntryKind(entry, entryEdits) {
+  const label = entryEdits?.kind;
+  if (label === undefined) {
+    return entry.kind;
+  }
+  return (
+    findKindByLabel(label ?? '') ?? (entry.isDirectory ? 'directory' : 'other')
+  );
 }

@@ -1,0 +1,94 @@
+import moment from 'moment';
+import { getCellValue, getEntryKind } from './cellValues';
+import { getIndexesByKey, getRowValues, runSteps } from './queryCache';
+import { filterBySearchText } from './search';
+
+/**
+ * A row is shown when it passes every active field. `modifiedFrom` and
+ * `modifiedTo` are any time in the first and last local day, and `entryKeys` is
+ * a Set. A blank cell is outside every range.
+ */
+export const EMPTY_FILTER = Object.freeze({
+  searchText: '',
+  kinds: [],
+  minSizeBytes: null,
+  maxSizeBytes: null,
+  modifiedFrom: null,
+  modifiedTo: null,
+  hasWarning: false,
+  entryKeys: null,
+});
+
+const getStartOfDay = time =>
+  time === null ? null : moment(time).startOf('day').valueOf();
+const getEndOfDay = time =>
+  time === null ? null : moment(time).endOf('day').valueOf();
+
+function filterByRange(content, indexes, columnKey, min, max) {
+  if (min === null && max === null) {
+    return indexes;
+  }
+  const values = runSteps(
+    getRowValues(content, `values:${columnKey}`, (entry, entryEdits) =>
+      getCellValue(entry, entryEdits, columnKey),
+    ),
+  );
+  const lowerBound = min ?? -Infinity;
+  const upperBound = max ?? Infinity;
+  return indexes.filter(index => {
+    const value = values[index];
+    return value !== null && value >= lowerBound && value <= upperBound;
+  });
+}
+
+function filterByKinds(content, indexes, kinds) {
+  if (kinds.length === 0) {
+    return indexes;
+  }
+  const rowKinds = runSteps(getRowValues(content, 'kinds', getEntryKind));
+  return indexes.filter(index => kinds.includes(rowKinds[index]));
+}
+
+/** Keeps the rows whose key is in `keys` if `isIncluded`, and the other rows if not. */
+function filterByKeys({ entries }, indexes, keys, isIncluded) {
+  const indexesByKey = runSteps(getIndexesByKey(entries));
+  const isKept = new Array(entries.length).fill(!isIncluded);
+  keys.forEach(key => {
+    if (indexesByKey.has(key)) {
+      isKept[indexesByKey.get(key)] = isIncluded;
+    }
+  });
+  return indexes.filter(index => isKept[index]);
+}
+
+/** Returns those of `allIndexes`, in order, whose rows pass `filter` and are not removed. */
+export function filterIndexes(content, allIndexes, filter) {
+  let indexes = filterBySearchText(content, allIndexes, filter.searchText);
+  indexes = filterByKinds(content, indexes, filter.kinds);
+  indexes = filterByRange(
+    content,
+    indexes,
+    'sizeBytes',
+    filter.minSizeBytes,
+    filter.maxSizeBytes,
+  );
+  indexes = filterByRange(
+    content,
+    indexes,
+    'modifiedAt',
+    getStartOfDay(filter.modifiedFrom),
+    getEndOfDay(filter.modifiedTo),
+  );
+  if (filter.hasWarning) {
+    indexes = indexes.filter(
+      index => content.entries[index].errorCode !== null,
+    );
+  }
+  if (filter.entryKeys !== null) {
+    indexes = filterByKeys(content, indexes, filter.entryKeys, true);
+  }
+  if (content.removedKeys.size > 0) {
+    indexes = filterByKeys(content, indexes, content.removedKeys, false);
+  }
+  return indexes;
+}

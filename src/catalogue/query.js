@@ -1,0 +1,39 @@
+import { throwIfAborted } from '../runtime/errors';
+import { createTimeSlicer } from '../runtime/timeSlicer';
+import { filterIndexes } from './filter';
+import { getIndexesByKey, runSteps } from './queryCache';
+import { getSearchTexts } from './search';
+import { getSortedIndexes } from './sort';
+
+export { EMPTY_FILTER } from './filter';
+export { DEFAULT_SORT } from './sort';
+
+/**
+ * Returns the entries that pass `filter`, without removed rows, ordered by
+ * `sort` (`{ columnKey, isDescending }`). Edited values decide both.
+ */
+export function queryEntries(content, filter, sort) {
+  const { entries } = content;
+  const sortedIndexes = runSteps(getSortedIndexes(content, sort));
+  return filterIndexes(content, sortedIndexes, filter).map(
+    index => entries[index],
+  );
+}
+
+function* buildCaches(content, sort) {
+  yield* getSortedIndexes(content, sort);
+  yield* getSearchTexts(content);
+  yield* getIndexesByKey(content.entries);
+}
+
+/** Does the slow part of queryEntries ahead of it, in time slices. Rejects with CANCELLED on abort. */
+export async function prepareQuery(content, sort, signal) {
+  throwIfAborted(signal);
+  const timeSlicer = createTimeSlicer(signal);
+  const steps = buildCaches(content, sort);
+  while (!steps.next().done) {
+    if (timeSlicer.isExpired()) {
+      await timeSlicer.yieldControl();
+    }
+  }
+}

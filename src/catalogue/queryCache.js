@@ -1,0 +1,105 @@
+// Values that a query derives from every row are cached for as long as
+// `content.entries` lives. They are built by generators that yield between
+// short steps, so that the same code runs at once or in time slices.
+
+const ROWS_PER_STEP = 1000;
+/** Past this many changed rows, building again is cheaper than updating. */
+const MAX_UPDATED_ROW_COUNT = 100;
+
+const cachesByEntries = new WeakMap();
+
+function getCache(entries) {
+  if (!cachesByEntries.has(entries)) {
+    cachesByEntries.set(entries, { indexesByKey: null, records: new Map() });
+  }
+  return cachesByEntries.get(entries);
+}
+
+/** Runs a generator to its end and returns its result. */
+export function runSteps(steps) {
+  let step = steps.next();
+  while (!step.done) {
+    step = steps.next();
+  }
+  return step.value;
+}
+
+function* forEachIndex(count, processIndex) {
+  for (let start = 0; start < count; start += ROWS_PER_STEP) {
+    const end = Math.min(start + ROWS_PER_STEP, count);
+    for (let index = start; index < end; index++) {
+      processIndex(index);
+    }
+    yield;
+  }
+}
+
+/** Returns a Map from each entry key to its index in `entries`. */
+export function* getIndexesByKey(entries) {
+  const cache = getCache(entries);
+  if (cache.indexesByKey === null) {
+    const indexesByKey = new Map();
+    yield* forEachIndex(entries.length, index =>
+      indexesByKey.set(entries[index].key, index),
+    );
+    cache.indexesByKey = indexesByKey;
+  }
+  return cache.indexesByKey;
+}
+
+function* findChangedIndexes({ entries, edits }, previousEdits) {
+  const indexesByKey = yield* getIndexesByKey(entries);
+  return [...new Set([...previousEdits.keys(), ...edits.keys()])]
+    .filter(key => edits.get(key) !== previousEdits.get(key))
+    .map(key => indexesByKey.get(key))
+    .filter(index => index !== undefined);
+}
+
+/**
+ * Returns the value cached as `name`, brought up to date with `content.edits`.
+ * `build()` is a generator. `update(value, changedIndexes)` returns a new value
+ * and leaves `value` intact, because a suspended build may be reading it.
+ */
+export function* getCachedValue(content, name, { build, update }) {
+  const { records } = getCache(content.entries);
+  const record = records.get(name);
+  if (record?.edits === content.edits) {
+    return record.value;
+  }
+  const changedIndexes =
+    record && (yield* findChangedIndexes(content, record.edits));
+  const value =
+    changedIndexes && changedIndexes.length <= MAX_UPDATED_ROW_COUNT
+      ? update(record.value, changedIndexes)
+      : yield* build();
+  records.set(name, { edits: content.edits, value });
+  return value;
+}
+
+/** Returns the cached array of `computeValue(entry, entryEdits)` for each entry. */
+export function getRowValues(content, name, computeValue) {
+  const { entries, edits } = content;
+  const hasEdits = edits.size > 0;
+
+  function computeValueAt(index) {
+    const entry = entries[index];
+    return computeValue(entry, hasEdits ? edits.get(entry.key) : undefined);
+  }
+
+  return getCachedValue(content, name, {
+    *build() {
+      const values = [];
+      yield* forEachIndex(entries.length, index => {
+        values[index] = computeValueAt(index);
+      });
+      return values;
+    },
+    update(previousValues, changedIndexes) {
+      const values = previousValues.slice();
+      for (const index of changedIndexes) {
+        values[index] = computeValueAt(index);
+      }
+      return values;
+    },
+  });
+}
