@@ -1,0 +1,47 @@
+import { createDataView, decodeLatin1 } from '../bytes';
+
+const HEADER_BYTES = 8;
+const LARGE_HEADER_BYTES = 16;
+const SIZE_TO_END = 0;
+const SIZE_IS_LARGE = 1;
+
+async function readBox(rangeReader, start, parentEnd) {
+  const header = await rangeReader.readBytes(start, LARGE_HEADER_BYTES);
+  const view = createDataView(header);
+  let size = view.getUint32(0);
+  let contentStart = start + HEADER_BYTES;
+  if (size === SIZE_TO_END) {
+    size = parentEnd - start;
+  } else if (size === SIZE_IS_LARGE && header.length === LARGE_HEADER_BYTES) {
+    size = view.getUint32(8) * 2 ** 32 + view.getUint32(12);
+    contentStart = start + LARGE_HEADER_BYTES;
+  }
+  return {
+    type: decodeLatin1(header, 4, 8),
+    start,
+    contentStart,
+    end: Math.min(start + size, parentEnd),
+    isTruncated: start + size > parentEnd,
+  };
+}
+
+/**
+ * Lists the ISO base media boxes inside `parent`, up to the first invalid one, or
+ * up to and including the first of `stopType`.
+ */
+export async function listBoxes(rangeReader, parent, stopType) {
+  const boxes = [];
+  let start = parent.contentStart;
+  while (start + HEADER_BYTES <= parent.end) {
+    const box = await readBox(rangeReader, start, parent.end);
+    if (box.end < box.contentStart || box.type === '\0\0\0\0') {
+      break;
+    }
+    boxes.push(box);
+    if (box.type === stopType) {
+      break;
+    }
+    start = box.end;
+  }
+  return boxes;
+}

@@ -1,0 +1,41 @@
+// The camera, time and position that phones record in a video.
+const DATE_PATTERN =
+  /^([12]\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d)(?:\.\d+)?(?:([+-][01]\d):?([0-5]\d))?$/;
+const COORDINATES_PATTERN =
+  /^([+-]\d{1,2}(?:\.\d+)?)([+-]\d{1,3}(?:\.\d+)?)(?!\d)/;
+
+/** Parses an ISO 6709 position in decimal degrees, such as "+48.8577+002.2950+035.000/". */
+export function parseCoordinates(text) {
+  const match = COORDINATES_PATTERN.exec(text);
+  const latitude = Number(match?.[1]);
+  const longitude = Number(match?.[2]);
+  const isValid = Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180;
+  return isValid && (latitude !== 0 || longitude !== 0)
+    ? { latitude, longitude }
+    : {};
+}
+
+/** A time in UTC ("Z") is not the camera's local time, so it gives null. */
+function parseLocalTime(text) {
+  const [, localTime = null, offsetHours, offsetMinutes] =
+    DATE_PATTERN.exec(text) ?? [];
+  return offsetHours === undefined
+    ? localTime
+    : `${localTime}${offsetHours}:${offsetMinutes}`;
+}
+
+/** Maps the QuickTime metadata keys among music-metadata's native MP4 tags to columns. */
+export function getCaptureValues(nativeTags) {
+  const getTag = key =>
+    nativeTags.find(({ id }) => id === `mdta:${key}`)?.value;
+  const getAppleTag = name => getTag(`com.apple.quicktime.${name}`);
+  return {
+    cameraMake: getAppleTag('make') ?? getTag('com.android.manufacturer'),
+    cameraModel: getAppleTag('model') ?? getTag('com.android.model'),
+    processingSoftware: getAppleTag('software'),
+    authors: getAppleTag('author'),
+    tags: getAppleTag('keywords'),
+    capturedAt: parseLocalTime(getAppleTag('creationdate')),
+    ...parseCoordinates(getAppleTag('location.ISO6709')),
+  };
+}

@@ -1,0 +1,88 @@
+// Reads the tags that QuickTime and 3GPP store directly in the `udta` box.
+// music-metadata reads only the iTunes-style list beside them.
+import { createDataView } from '../bytes';
+import { MAX_TEXT_LENGTH } from '../limits';
+import { fillBlanks, tryParse } from '../values';
+import { listBoxes } from './boxes';
+import { parseCoordinates } from './captureValues';
+
+const QUICKTIME_COLUMN_KEYS = new Map([
+  ['©nam', 'title'],
+  ['©ART', 'authors'],
+  ['©aut', 'authors'],
+  ['©alb', 'album'],
+  ['©gen', 'genre'],
+  ['©cmt', 'comments'],
+  ['©des', 'imageDescription'],
+  ['©key', 'tags'],
+  ['©cpy', 'copyright'],
+  ['©mak', 'cameraMake'],
+  ['©mod', 'cameraModel'],
+  ['©swr', 'creatorApplication'],
+  ['©too', 'creatorApplication'],
+]);
+const THIRD_GENERATION_COLUMN_KEYS = new Map([
+  ['titl', 'title'],
+  ['perf', 'authors'],
+  ['auth', 'authors'],
+  ['albm', 'album'],
+  ['gnre', 'genre'],
+  ['dscp', 'comments'],
+  ['cprt', 'copyright'],
+]);
+// Smaller language codes are Macintosh codes, and their text is not Unicode.
+const MIN_ISO_LANGUAGE_CODE = 0x400;
+
+function decodeUnicode(bytes) {
+  const isUtf16 = bytes[0] === 0xfe && bytes[1] === 0xff;
+  return new TextDecoder(isUtf16 ? 'utf-16be' : 'utf-8').decode(bytes);
+}
+
+/** The layout is a 16-bit length, a 16-bit language code and the text. */
+function parseQuickTimeText(bytes) {
+  const view = createDataView(bytes);
+  const textBytes = bytes.subarray(4, 4 + view.getUint16(0));
+  return view.getUint16(2) < MIN_ISO_LANGUAGE_CODE
+    ? new TextDecoder('macintosh').decode(textBytes)
+    : decodeUnicode(textBytes);
+}
+
+/** The layout is a version and flags, a 16-bit language code and NUL-terminated text. */
+function parseThirdGenerationText(bytes) {
+  return decodeUnicode(bytes.subarray(6)).split('\0')[0];
+}
+
+async function readBoxValues(rangeReader, { type, contentStart, end }) {
+  const length = Math.min(end - contentStart, MAX_TEXT_LENGTH);
+  const readContent = () => rangeReader.readBytes(contentStart, length);
+  if (QUICKTIME_COLUMN_KEYS.has(type)) {
+    const text = parseQuickTimeText(await readContent());
+    return { [QUICKTIME_COLUMN_KEYS.get(type)]: text };
+  }
+  if (THIRD_GENERATION_COLUMN_KEYS.has(type)) {
+    const text = parseThirdGenerationText(await readContent());
+    return { [THIRD_GENERATION_COLUMN_KEYS.get(type)]: text };
+  }
+  switch (type) {
+    case '©day': {
+      const date = parseQuickTimeText(await readContent());
+      return { releaseYear: Number(/^\d{4}/.exec(date)) };
+    }
+    case 'yrrc':
+      return { releaseYear: createDataView(await readContent()).getUint16(4) };
+    case '©xyz':
+      return parseCoordinates(parseQuickTimeText(await readContent()));
+    default:
+      return {};
+  }
+}
+
+export async function readUserData(rangeReader, userDataBox, metadata) {
+  for (const box of await listBoxes(rangeReader, userDataBox)) {
+    if (!box.isTruncated) {
+      await tryParse(async () =>
+        fillBlanks(metadata, await readBoxValues(rangeReader, box)),
+      );
+    }
+  }
+}
