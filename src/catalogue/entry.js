@@ -19,5 +19,29 @@ export function createEntry(stat, relativePath, key = relativePath) {
     sha256: null,
     readStatus: stat.type === 'file' ? 'pending' : 'read',
     errorCode: null,
+    conflictingHashes: null,
+    isHashCheckPending: false,
+    isLocationRedacted: false,
   };
+}
+
+/** Returns `entry` reduced to its name and path. */
+export function createUnreadableEntry(entry, errorCode) {
+  return {
+    ...entry,
+    sizeBytes: null,
+    modifiedAt: null,
+    createdAt: null,
+    metadata: {},
+    readStatus: 'unreadable',
+    errorCode,
+  };
+}
+
+export function isRegularFile(entry) {
+  return !entry.isDirectory && !entry.isSymbolicLink;
+}
+
+export function isImageOrVideo(entry) {
+  return entry.kind === 'image' || entry.kind === 'video';
 }

@@ -1,0 +1,168 @@
+import { createEntry, createUnreadableEntry } from '../catalogue/entry';
+import { throwIfAborted } from '../runtime/errors';
+import { createTimeSlicer } from '../runtime/timeSlicer';
+import { raceWithAbort } from './cancellation';
+import { forEachInTimeSlices } from './iteration';
+import {
+  FILE_SYSTEM_CONCURRENCY,
+  getErrorCode,
+  getStopReason,
+  throwIfScanMustStop,
+} from './sourceAccess';
+
+export const ENTRY_LIMIT = 50000;
+
+/** No file name contains NUL. */
+const KEY_SEPARATOR = '\0';
+
+export function getKeyPath(key) {
+  return key.split(KEY_SEPARATOR)[0];
+}
+
+export function matchesKindFilter(entry, kindFilter) {
+  return kindFilter === 'all' || entry.kind === kindFilter;
+}
+
+/** Returns '' for a child of the source directory. */
+export function getParentPath(relativePath) {
+  return relativePath.slice(0, Math.max(relativePath.lastIndexOf('/'), 0));
+}
+
+/** Returns whether any ancestor of `relativePath` is in the Set `directoryPaths`. */
+export function isInsideAny(relativePath, directoryPaths) {
+  let path = relativePath;
+  while (path !== '' && directoryPaths.size > 0) {
+    path = getParentPath(path);
+    if (directoryPaths.has(path)) {
+      return true;
+    }
+  }
+  return false;
+}
+
+function compareNames(first, second) {
+  return Number(first.name > second.name) - Number(first.name < second.name);
+}
+
+/** Cloud providers allow equal names in one directory. Such entries add their URI to the key. */
+async function makeKeysUnique(entries) {
+  const firstEntriesByPath = new Map();
+  const appendUri = entry => {
+    entry.key = entry.relativePath + KEY_SEPARATOR + entry.uri;
+  };
+  await forEachInTimeSlices(entries, entry => {
+    const firstEntry = firstEntriesByPath.get(entry.relativePath);
+    if (firstEntry === undefined) {
+      firstEntriesByPath.set(entry.relativePath, entry);
+    } else {
+      appendUri(firstEntry);
+      appendUri(entry);
+    }
+  });
+}
+
+/**
+ * Lists the directory `uri` depth first, without opening a file. Rejects only if
+ * `uri` itself cannot be listed. Resolves to:
+ * - `entries`: in no particular order. A subdirectory that cannot be listed is an
+ *   unreadable entry under any `kindFilter`, so that the gap is visible.
+ * - `failedPaths`: the relative paths of those subdirectories.
+ * - `stopReason`: null, 'cancelled', 'limit' or 'sourceLost'.
+ * - `unfinishedPaths`: the directories that the stop left incomplete; '' is `uri`.
+ */
+export async function listEntries({
+  fileSystem,
+  uri,
+  includeSubdirectories = false,
+  kindFilter = 'all',
+  entryLimit = ENTRY_LIMIT,
+  signal,
+  onProgress = () => {},
+}) {
+  const timeSlicer = createTimeSlicer(signal);
+  const entries = [];
+  const failedPaths = [];
+  const root = { uri, relativePath: '' };
+  const directoryStack = [root];
+  const unfinishedDirectories = new Set(directoryStack);
+
+  /** Returns false if `entry` is past the limit. */
+  function addEntry(entry) {
+    if (entries.length === entryLimit) {
+      return false;
+    }
+    entries.push(entry);
+    return true;
+  }
+
+  async function addFailure(directory, error) {
+    if (directory === root) {
+      throw error;
+    }
+    await throwIfScanMustStop(fileSystem, [uri], error);
+    failedPaths.push(directory.relativePath);
+    Object.assign(
+      directory,
+      createUnreadableEntry(directory, getErrorCode(error)),
+    );
+    return matchesKindFilter(directory, kindFilter) || addEntry(directory);
+  }
+
+  async function addChildren(directory, stats) {
+    const pathPrefix = directory === root ? '' : `${directory.relativePath}/`;
+    const subdirectories = [];
+    // Providers list in any order, and each scan must cut at the same entry.
+    if (entries.length + stats.length > entryLimit) {
+      stats.sort(compareNames);
+    }
+    for (const stat of stats) {
+      const entry = createEntry(stat, pathPrefix + stat.name);
+      if (matchesKindFilter(entry, kindFilter) && !addEntry(entry)) {
+        return false;
+      }
+      if (entry.isDirectory && includeSubdirectories) {
+        subdirectories.push(entry);
+      }
+      if (timeSlicer.isExpired()) {
+        onProgress({ foundCount: entries.length, currentPath: pathPrefix });
+        await timeSlicer.yieldControl();
+      }
+    }
+    for (const subdirectory of subdirectories.sort(compareNames).reverse()) {
+      directoryStack.push(subdirectory);
+      unfinishedDirectories.add(subdirectory);
+    }
+    onProgress({ foundCount: entries.length, currentPath: pathPrefix });
+    return true;
+  }
+
+  async function traverse() {
+    while (directoryStack.length > 0) {
+      throwIfAborted(signal);
+      const batch = directoryStack.splice(-FILE_SYSTEM_CONCURRENCY).reverse();
+      const results = await raceWithAbort(
+        Promise.allSettled(
+          batch.map(directory => fileSystem.listDirectory(directory.uri)),
+        ),
+        signal,
+      );
+      for (const [index, { status, value, reason }] of results.entries()) {
+        const isWithinLimit = await (status === 'fulfilled'
+          ? addChildren(batch[index], value)
+          : addFailure(batch[index], reason));
+        if (!isWithinLimit) {
+          return 'limit';
+        }
+        unfinishedDirectories.delete(batch[index]);
+      }
+    }
+    return null;
+  }
+
+  const stopReason = await traverse().catch(getStopReason);
+  await makeKeysUnique(entries);
+  const unfinishedPaths = [...unfinishedDirectories].map(
+    directory => directory.relativePath,
+  );
+  return { entries, failedPaths, unfinishedPaths, stopReason };
+}

@@ -1,0 +1,180 @@
+import { raceWithAbort } from './cancellation';
+import { ENTRY_LIMIT, getParentPath } from './listEntries';
+import { listSource } from './listSource';
+import { mergeEntries } from './mergeEntries';
+import { createProgress } from './progress';
+import { readEntries } from './readEntries';
+import { getStopReason } from './sourceAccess';
+
+const DEFAULT_OPTIONS = {
+  includeSubdirectories: false,
+  kindFilter: 'all',
+  includeHashes: false,
+  mode: 'continue',
+  entryLimit: ENTRY_LIMIT,
+  previous: {
+    entries: [],
+    entriesByKey: new Map(),
+    edits: new Map(),
+    removedKeys: new Set(),
+  },
+  supersededUris: new Set(),
+  onProgress: () => {},
+  confirmDrop: async () => false,
+  confirmMediaAccess: async () => false,
+  onListed: async () => {},
+  onEntryChanged: () => {},
+  needsThumbnail: () => false,
+};
+
+const hasWarning = entry => entry.errorCode !== null;
+
+function countMatches(items, predicate) {
+  return items.reduce((count, item) => count + Number(predicate(item)), 0);
+}
+
+/** Resolves to whether the missing entries may be dropped. Asks if they are more than half. */
+async function approveDrop({ previous, confirmDrop, signal }, missingEntries) {
+  const isCounted = entry => !previous.removedKeys.has(entry.key);
+  const missingCount = countMatches(missingEntries, isCounted);
+  if (missingCount === 0) {
+    return true;
+  }
+  const totalCount = countMatches(previous.entries, isCounted);
+  return (
+    missingCount * 2 <= totalCount ||
+    raceWithAbort(confirmDrop({ missingCount, totalCount }), signal)
+  );
+}
+
+function createResult(fields) {
+  return {
+    isApplied: true,
+    isDropDeclined: false,
+    addedKeys: [],
+    changedKeys: [],
+    droppedEntries: [],
+    unfinishedPaths: [],
+    ...fields,
+    warningCount: countMatches(fields.entries, hasWarning),
+  };
+}
+
+function getOutcome(isInaccessible, partialReason) {
+  if (isInaccessible) {
+    return { status: 'error', partialReason };
+  }
+  return { status: partialReason ? 'partial' : 'ready', partialReason };
+}
+
+async function runScan(options, progress) {
+  const { previous, mode, signal } = options;
+  progress.startPhase('listing');
+  const listing = await listSource({ ...options, onProgress: progress.update });
+
+  let stopReason = listing.stopReason === 'limit' ? null : listing.stopReason;
+  let isDropApproved = false;
+  if (stopReason === null && !listing.isInaccessible) {
+    try {
+      isDropApproved = await approveDrop(options, listing.missingEntries);
+    } catch (error) {
+      stopReason = getStopReason(error);
+    }
+  }
+  const isDropDeclined =
+    !isDropApproved && stopReason === null && !listing.isInaccessible;
+
+  // The user may have picked the wrong source, whose files must not be mixed in.
+  if (mode === 'reconnect' && !isDropApproved) {
+    return createResult({
+      ...getOutcome(listing.isInaccessible, stopReason),
+      entries: previous.entries,
+      isApplied: false,
+      isDropDeclined,
+    });
+  }
+
+  const missingEntries = isDropApproved ? listing.missingEntries : [];
+  const { entries, reachableIndexes, addedKeys, changedKeys, excessEntries } =
+    await mergeEntries({
+      previousEntries: previous.entries,
+      listing,
+      capacity:
+        options.entryLimit - previous.entries.length + missingEntries.length,
+      shouldCheckHashes:
+        options.includeHashes && (mode === 'rescan' || mode === 'reconnect'),
+    });
+  await options.onListed({
+    entries: [...entries],
+    renamedKeys: listing.renamedKeys,
+  });
+
+  Object.assign(progress.values, {
+    foundCount: listing.entries.length,
+    warningCount: countMatches(entries, hasWarning),
+    readCount: countMatches(entries, entry => entry.readStatus !== 'pending'),
+  });
+  if (stopReason === null) {
+    const { probeUris } = listing;
+    stopReason = await raceWithAbort(
+      readEntries({
+        ...options,
+        entries,
+        reachableIndexes,
+        probeUris,
+        progress,
+      }),
+      signal,
+    ).then(() => null, getStopReason);
+  }
+  progress.startPhase('saving', { totalCount: 0, totalBytes: 0 });
+
+  const droppedEntries = stopReason === null ? missingEntries : [];
+  const droppedSet = new Set(droppedEntries);
+  const isOverLimit =
+    listing.stopReason === 'limit' || excessEntries.length > 0;
+  const partialReason = stopReason ?? (isOverLimit ? 'limit' : null);
+  const unfinishedPaths = new Set([
+    ...listing.unfinishedPaths,
+    ...excessEntries.map(entry => getParentPath(entry.relativePath)),
+  ]);
+  return createResult({
+    ...getOutcome(listing.isInaccessible, partialReason),
+    entries: entries.filter(entry => !droppedSet.has(entry)),
+    isDropDeclined,
+    addedKeys,
+    changedKeys,
+    droppedEntries,
+    unfinishedPaths: partialReason === 'limit' ? [...unfinishedPaths] : [],
+  });
+}
+
+/**
+ * Lists `source`, reads metadata and computes hashes, without touching a store.
+ * docs/storage.md describes the rules. `services` needs `fileSystem`,
+ * `sourcePicker.restoreAccess` and `photoPermission`.
+ *
+ * Options beyond the catalogue's own:
+ * - `previous`: the Content of the last scan, whose finished work is reused.
+ * - `mode`: 'rescan' and 'reconnect' also check the stored hashes.
+ * - `supersededUris`: picked files that a new pick of equal name and size replaces.
+ * - `onListed({ entries, renamedKeys })` and `onEntryChanged(entry)`: save points.
+ * - `needsThumbnail(entry)` selects the entries for `storeThumbnail(entry)`.
+ *
+ * Resolves, also after an abort or the loss of the source, to `{ status,
+ * partialReason, entries, warningCount, addedKeys, changedKeys, droppedEntries,
+ * unfinishedPaths, isDropDeclined, isApplied }`. `isApplied` is false if a
+ * reconnection was abandoned. Rejects only with the error of a callback.
+ */
+export async function scanSource(scanOptions) {
+  const options = { ...scanOptions };
+  for (const [name, defaultValue] of Object.entries(DEFAULT_OPTIONS)) {
+    options[name] ??= defaultValue;
+  }
+  const progress = createProgress(options.onProgress);
+  try {
+    return await runScan(options, progress);
+  } finally {
+    progress.stop();
+  }
+}

@@ -1,0 +1,59 @@
+import {
+  getThumbnailName,
+  hasThumbnail,
+  loadThumbnail,
+} from '../catalogue/thumbnails';
+import { forEachConcurrently } from '../runtime/concurrency';
+import { ErrorCode } from '../runtime/errors';
+import { forEachInTimeSlices } from '../scan/iteration';
+import { FILE_SYSTEM_CONCURRENCY } from '../scan/sourceAccess';
+
+/** Returns the `scanSource` options that store thumbnails while temporary access lasts. */
+export function createThumbnailOptions(services, id, source) {
+  const temporaryUris = new Set(
+    source.files?.filter(file => file.isAccessTemporary).map(file => file.uri),
+  );
+  return {
+    needsThumbnail: entry =>
+      temporaryUris.has(entry.uri) && hasThumbnail(entry),
+    async storeThumbnail(entry) {
+      try {
+        await loadThumbnail(services, id, entry, { isPersistent: true });
+      } catch (error) {
+        // A picture that cannot be decoded is still a valid row.
+        if (error.code === ErrorCode.DISK_FULL) {
+          throw error;
+        }
+      }
+    },
+  };
+}
+
+/** Removes the thumbnails of files that a scan dropped or found changed. Never rejects. */
+export async function removeStaleThumbnails(
+  { thumbnailGenerator },
+  id,
+  previousEntries,
+  entriesByKey,
+) {
+  const staleEntries = [];
+  await forEachInTimeSlices(previousEntries, previousEntry => {
+    const entry = entriesByKey.get(previousEntry.key);
+    const isStale =
+      entry === undefined ||
+      entry.sizeBytes !== previousEntry.sizeBytes ||
+      entry.modifiedAt !== previousEntry.modifiedAt;
+    if (isStale && hasThumbnail(previousEntry)) {
+      staleEntries.push(previousEntry);
+    }
+  });
+  await forEachConcurrently(
+    staleEntries,
+    { concurrency: FILE_SYSTEM_CONCURRENCY },
+    entry =>
+      thumbnailGenerator
+        .removeThumbnail({ groupId: id, name: getThumbnailName(entry) })
+        // Deleting the catalogue removes whatever remains.
+        .catch(() => {}),
+  );
+}
