@@ -31,3 +31,19 @@ export function concatenateBytes(chunks) {
   }
   return bytes;
 }
+
+export function decodeUtf8(bytes) {
+  return new TextDecoder().decode(bytes);
+}
+
+export function decodeUtf16(bytes, isLittleEndian) {
+  return new TextDecoder(isLittleEndian ? 'utf-16le' : 'utf-16be').decode(
+    bytes,
+  );
+}
+
+/** Decodes a field that some programs write as UTF-8 and others as ISO 8859-1. */
+export function decodeUntaggedText(bytes) {
+  const text = decodeUtf8(bytes);
+  return text.includes('\ufffd') ? decodeLatin1(bytes) : text;
+}

@@ -11,8 +11,10 @@ const SIGNATURES = [
   ['gif', /^GIF8[79]a/],
   ['webp', /^RIFF[^]{4}WEBP/],
   ['bmp', /^BM[^]{12}[\x0c\x10\x28\x34\x38\x40\x6c\x7c]\0\0\0/],
-  // TIFF, and the variants of Olympus (RO, RS, OR) and Panasonic (U).
-  ['tiff', /^(II(\*\0|R[OS]|U\0)|MM(\0\*|OR))/],
+  // TIFF, BigTIFF (+), and the variants of Olympus (RO, RS, OR) and Panasonic (U).
+  ['tiff', /^(II([*+U]\0|R[OS])|MM(\0[*+]|OR))/],
+  ['raf', /^FUJIFILMCCD-RAW/],
+  ['cr3', /^[^]{4}ftypcrx /],
   ['zip', /^PK\x03\x04/],
   ['media', /^(ID3|fLaC|OggS|\x1aE\xdf\xa3|(RIFF|RF64)[^]{4}(WAVE|AVI ))/],
   ['media', /^(FORM[^]{4}AIF[FC]|[^]{4}ftyp|\0[^]{3}(moov|mdat|wide|free))/],
@@ -35,7 +37,8 @@ function listBrands(bytes, text) {
 
 /**
  * Returns the format of a file from its leading bytes, or null if no reader
- * handles it. `name` matters only for formats that allow junk before the signature.
+ * handles it. `name` matters only when no signature above matches, since some
+ * formats allow junk before theirs.
  */
 export function detectFormat(bytes, name) {
   const text = decodeLatin1(bytes);
@@ -49,6 +52,9 @@ export function detectFormat(bytes, name) {
   const kind = getFileKind(name, null);
   if (kind === 'audio' || kind === 'video') {
     return 'media';
+  }
+  if (kind === 'image') {
+    return 'otherImage';
   }
   return kind === 'pdf' && text.includes('%PDF-') ? 'pdf' : null;
 }

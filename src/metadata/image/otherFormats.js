@@ -1,0 +1,26 @@
+import { imageSize } from 'image-size';
+
+const HEADER_BYTES = 16 * 1024;
+// image-size also knows formats with no real signature, which damaged files match by chance.
+const TRUSTED_TYPES = [
+  'psd',
+  'svg',
+  'ico',
+  'icns',
+  'jp2',
+  'j2c',
+  'jxl',
+  'jxl-stream',
+  'pnm',
+  'dds',
+];
+
+/** Reads only the size of the image formats that have no reader of their own. */
+export async function readOtherImage(reader, image) {
+  const { type, width, height } = imageSize(
+    await reader.readBytes(0, HEADER_BYTES),
+  );
+  if (TRUSTED_TYPES.includes(type)) {
+    image.values = { pixelWidth: width, pixelHeight: height };
+  }
+}
