@@ -1,7 +1,8 @@
 import moment from 'moment';
 import { getCellValue, getEntryKind } from './cellValues';
-import { getIndexesByKey, getRowValues, runSteps } from './queryCache';
+import { getIndexesByKey, getRowValues } from './queryCache';
 import { filterBySearchText } from './search';
+import { runSteps } from './steps';
 
 /**
  * A row is shown when it passes every active field. `modifiedFrom` and

@@ -1,9 +1,9 @@
 import { throwIfAborted } from '../runtime/errors';
-import { createTimeSlicer } from '../runtime/timeSlicer';
 import { filterIndexes } from './filter';
-import { getIndexesByKey, runSteps } from './queryCache';
-import { getSearchTexts } from './search';
+import { getIndexesByKey } from './queryCache';
+import { getSearchIndex } from './search';
 import { getSortedIndexes } from './sort';
+import { runSteps, runStepsInTimeSlices } from './steps';
 
 export { EMPTY_FILTER } from './filter';
 export { DEFAULT_SORT } from './sort';
@@ -22,18 +22,12 @@ export function queryEntries(content, filter, sort) {
 
 function* buildCaches(content, sort) {
   yield* getSortedIndexes(content, sort);
-  yield* getSearchTexts(content);
+  yield* getSearchIndex(content);
   yield* getIndexesByKey(content.entries);
 }
 
 /** Does the slow part of queryEntries ahead of it, in time slices. Rejects with CANCELLED on abort. */
 export async function prepareQuery(content, sort, signal) {
   throwIfAborted(signal);
-  const timeSlicer = createTimeSlicer(signal);
-  const steps = buildCaches(content, sort);
-  while (!steps.next().done) {
-    if (timeSlicer.isExpired()) {
-      await timeSlicer.yieldControl();
-    }
-  }
+  await runStepsInTimeSlices(buildCaches(content, sort), signal);
 }

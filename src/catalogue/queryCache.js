@@ -1,10 +1,9 @@
 // Values that a query derives from every row are cached for as long as
-// `content.entries` lives. They are built by generators that yield between
-// short steps, so that the same code runs at once or in time slices.
+// `content.entries` lives. The generators are steps (see steps.js).
+import { forEachInSteps } from './steps';
 
-const ROWS_PER_STEP = 1000;
 /** Past this many changed rows, building again is cheaper than updating. */
-const MAX_UPDATED_ROW_COUNT = 100;
+const MAX_UPDATED_ROW_COUNT = 20;
 
 const cachesByEntries = new WeakMap();
 
@@ -15,32 +14,13 @@ function getCache(entries) {
   return cachesByEntries.get(entries);
 }
 
-/** Runs a generator to its end and returns its result. */
-export function runSteps(steps) {
-  let step = steps.next();
-  while (!step.done) {
-    step = steps.next();
-  }
-  return step.value;
-}
-
-function* forEachIndex(count, processIndex) {
-  for (let start = 0; start < count; start += ROWS_PER_STEP) {
-    const end = Math.min(start + ROWS_PER_STEP, count);
-    for (let index = start; index < end; index++) {
-      processIndex(index);
-    }
-    yield;
-  }
-}
-
 /** Returns a Map from each entry key to its index in `entries`. */
 export function* getIndexesByKey(entries) {
   const cache = getCache(entries);
   if (cache.indexesByKey === null) {
     const indexesByKey = new Map();
-    yield* forEachIndex(entries.length, index =>
-      indexesByKey.set(entries[index].key, index),
+    yield* forEachInSteps(entries, (entry, index) =>
+      indexesByKey.set(entry.key, index),
     );
     cache.indexesByKey = indexesByKey;
   }
@@ -81,23 +61,21 @@ export function getRowValues(content, name, computeValue) {
   const { entries, edits } = content;
   const hasEdits = edits.size > 0;
 
-  function computeValueAt(index) {
-    const entry = entries[index];
-    return computeValue(entry, hasEdits ? edits.get(entry.key) : undefined);
-  }
+  const computeEntryValue = entry =>
+    computeValue(entry, hasEdits ? edits.get(entry.key) : undefined);
 
   return getCachedValue(content, name, {
     *build() {
       const values = [];
-      yield* forEachIndex(entries.length, index => {
-        values[index] = computeValueAt(index);
+      yield* forEachInSteps(entries, (entry, index) => {
+        values[index] = computeEntryValue(entry);
       });
       return values;
     },
     update(previousValues, changedIndexes) {
       const values = previousValues.slice();
       for (const index of changedIndexes) {
-        values[index] = computeValueAt(index);
+        values[index] = computeEntryValue(entries[index]);
       }
       return values;
     },

@@ -1,36 +1,58 @@
 import { getCellValue } from './cellValues';
 import { foldText } from './foldText';
-import { getRowValues, runSteps } from './queryCache';
+import { getRowValues } from './queryCache';
+import { runSteps } from './steps';
 
 const METADATA_SEARCH_KEYS = ['title', 'authors', 'tags'];
+/** Separates cells and rows. No search term contains it, so no match spans two. */
+const SEPARATOR = ' ';
 
-/** Joins the searched cells with a space, which no search term contains. */
-function createSearchText(entry, entryEdits) {
+const searchIndexesByRowTexts = new WeakMap();
+
+function createRowText(entry, entryEdits) {
   const name = getCellValue(entry, entryEdits, 'name') ?? '';
   const path = getCellValue(entry, entryEdits, 'relativePath') ?? '';
-  let text = path.endsWith(name) ? path : `${name} ${path}`;
+  let text = path.endsWith(name) ? path : name + SEPARATOR + path;
   for (const columnKey of METADATA_SEARCH_KEYS) {
     const value = getCellValue(entry, entryEdits, columnKey);
     if (value !== null) {
-      text += ` ${value}`;
+      text += SEPARATOR + value;
     }
   }
   return foldText(text);
 }
 
-export function getSearchTexts(content) {
-  return getRowValues(content, 'searchTexts', createSearchText);
+/**
+ * Returns the searched text of all rows as one string, with the offset at which
+ * each row ends. Hermes scans one long string several times faster than many
+ * short ones.
+ */
+export function* getSearchIndex(content) {
+  const rowTexts = yield* getRowValues(content, 'searchTexts', createRowText);
+  if (!searchIndexesByRowTexts.has(rowTexts)) {
+    let offset = 0;
+    const rowEndOffsets = rowTexts.map(
+      rowText => (offset += rowText.length + SEPARATOR.length),
+    );
+    yield;
+    const text = rowTexts.join(SEPARATOR);
+    searchIndexesByRowTexts.set(rowTexts, { text, rowEndOffsets });
+  }
+  return searchIndexesByRowTexts.get(rowTexts);
 }
 
-function filterByTerm(indexes, searchTexts, term) {
-  const matchingIndexes = [];
-  for (let position = 0; position < indexes.length; position++) {
-    const index = indexes[position];
-    if (searchTexts[index].includes(term)) {
-      matchingIndexes.push(index);
+function filterByTerm(indexes, { text, rowEndOffsets }, term) {
+  const isMatch = new Uint8Array(rowEndOffsets.length);
+  let rowIndex = 0;
+  let offset = text.indexOf(term);
+  while (offset !== -1) {
+    while (rowEndOffsets[rowIndex] <= offset) {
+      rowIndex += 1;
     }
+    isMatch[rowIndex] = 1;
+    offset = text.indexOf(term, rowEndOffsets[rowIndex]);
   }
-  return matchingIndexes;
+  return indexes.filter(index => isMatch[index] === 1);
 }
 
 /** Keeps the rows whose name, path, title, authors and tags together hold every word of `searchText`. */
@@ -38,7 +60,7 @@ export function filterBySearchText(content, indexes, searchText) {
   const terms = foldText(searchText).match(/\S+/g) ?? [];
   return terms.reduce(
     (matchingIndexes, term) =>
-      filterByTerm(matchingIndexes, runSteps(getSearchTexts(content)), term),
+      filterByTerm(matchingIndexes, runSteps(getSearchIndex(content)), term),
     indexes,
   );
 }

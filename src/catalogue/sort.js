@@ -1,65 +1,51 @@
+import { getCellValue } from './cellValues';
 import { getColumn } from './columns';
-import { getCachedValue, getRowValues } from './queryCache';
-import { createSortKeyReader } from './sortKeys';
+import { sortIndexes } from './mergeSort';
+import { sortByPath } from './pathOrder';
+import { getCachedValue } from './queryCache';
+import { createSortKey, getSortKeys } from './sortKeys';
+
+const PATH_KEY = 'relativePath';
 
 export const DEFAULT_SORT = Object.freeze({
-  columnKey: 'relativePath',
+  columnKey: PATH_KEY,
   isDescending: false,
 });
 
-const INDEXES_PER_STEP = 8192;
-
-function getSortKeys(content, columnKey) {
-  const readKey = createSortKeyReader(getColumn(columnKey));
-  return getRowValues(content, `sortKeys:${columnKey}`, readKey);
-}
-
-/** Merges the two sorted runs of `width` indexes at `start` from `source` into `target`. */
-function mergeRuns(source, target, start, width, keys, isDescending) {
-  const middle = Math.min(start + width, source.length);
-  const end = Math.min(middle + width, source.length);
-  let left = start;
-  let right = middle;
-  let position = start;
-  while (left < middle && right < end) {
-    const leftKey = keys[source[left]];
-    const rightKey = keys[source[right]];
-    const isRightFirst = isDescending ? rightKey > leftKey : rightKey < leftKey;
-    target[position++] = isRightFirst ? source[right++] : source[left++];
-  }
-  while (left < middle) {
-    target[position++] = source[left++];
-  }
-  while (right < end) {
-    target[position++] = source[right++];
-  }
-}
-
-/** A stable merge sort with blanks last. Unlike Array.prototype.sort, it can pause. */
-function* sortIndexes(indexes, keys, isDescending) {
-  const blankIndexes = indexes.filter(index => keys[index] === null);
-  let source = indexes.filter(index => keys[index] !== null);
-  let target = source.slice();
-  for (let width = 1; width < source.length; width *= 2) {
-    for (let start = 0; start < source.length; start += 2 * width) {
-      if (start % INDEXES_PER_STEP === 0) {
-        yield;
-      }
-      mergeRuns(source, target, start, width, keys, isDescending);
-    }
-    [source, target] = [target, source];
-  }
-  return source.concat(blankIndexes);
-}
-
-function compareKeys(first, second, isDescending) {
+function compareKeys(first, second) {
   if (first === second) {
     return 0;
   }
-  if (first === null || second === null) {
-    return first === null ? 1 : -1;
+  return second === null || (first !== null && first < second) ? -1 : 1;
+}
+
+/** Defines the ascending order of one column: by cell, then by path, then by index. */
+function createComparator({ entries, edits }, columnKey) {
+  function compareCells(firstIndex, secondIndex, column) {
+    const [first, second] = [entries[firstIndex], entries[secondIndex]].map(
+      entry => createSortKey(entry, edits.get(entry.key), column),
+    );
+    return compareKeys(first, second);
   }
-  return first < second === isDescending ? 1 : -1;
+  return (firstIndex, secondIndex) =>
+    compareCells(firstIndex, secondIndex, getColumn(columnKey)) ||
+    compareCells(firstIndex, secondIndex, getColumn(PATH_KEY)) ||
+    firstIndex - secondIndex;
+}
+
+/** Binary search for the first index in `order` that passes `predicate`. All later ones must pass too. */
+function findFirstPosition(order, predicate) {
+  let low = 0;
+  let high = order.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (predicate(order[middle])) {
+      high = middle;
+    } else {
+      low = middle + 1;
+    }
+  }
+  return low;
 }
 
 /** Returns `order` with each of `changedIndexes` moved to its position under `compareIndexes`. */
@@ -69,39 +55,56 @@ function repositionIndexes(order, changedIndexes, compareIndexes) {
     newOrder.splice(newOrder.indexOf(index), 1);
   }
   for (const index of changedIndexes) {
-    let low = 0;
-    let high = newOrder.length;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (compareIndexes(newOrder[middle], index) < 0) {
-        low = middle + 1;
-      } else {
-        high = middle;
-      }
-    }
-    newOrder.splice(low, 0, index);
+    const newPosition = findFirstPosition(
+      newOrder,
+      otherIndex => compareIndexes(otherIndex, index) > 0,
+    );
+    newOrder.splice(newPosition, 0, index);
   }
   return newOrder;
 }
 
-/** Returns the indexes of `content.entries` in sorted order. Equal cells stay in path order. */
-export function* getSortedIndexes(content, { columnKey, isDescending }) {
+function* sortByColumn(content, columnKey) {
   const keys = yield* getSortKeys(content, columnKey);
-  const pathKeys = yield* getSortKeys(content, DEFAULT_SORT.columnKey);
-  const compareIndexes = (first, second) =>
-    compareKeys(keys[first], keys[second], isDescending) ||
-    compareKeys(pathKeys[first], pathKeys[second], false) ||
-    first - second;
+  const pathOrder = yield* getAscendingIndexes(content, PATH_KEY);
+  const filledIndexes = pathOrder.filter(index => keys[index] !== null);
+  const sortedIndexes = yield* sortIndexes(filledIndexes, keys);
+  return filledIndexes.length === pathOrder.length
+    ? sortedIndexes
+    : sortedIndexes.concat(pathOrder.filter(index => keys[index] === null));
+}
 
-  return yield* getCachedValue(content, `order:${columnKey}:${isDescending}`, {
-    *build() {
-      const indexes =
-        columnKey === DEFAULT_SORT.columnKey
-          ? content.entries.map((_, index) => index)
-          : yield* getSortedIndexes(content, DEFAULT_SORT);
-      return yield* sortIndexes(indexes, keys, isDescending);
-    },
+function getAscendingIndexes(content, columnKey) {
+  return getCachedValue(content, `ascending:${columnKey}`, {
+    build: () =>
+      columnKey === PATH_KEY
+        ? sortByPath(content)
+        : sortByColumn(content, columnKey),
     update: (order, changedIndexes) =>
-      repositionIndexes(order, changedIndexes, compareIndexes),
+      repositionIndexes(
+        order,
+        changedIndexes,
+        createComparator(content, columnKey),
+      ),
   });
+}
+
+/** Reverses the rows that have a value and leaves the blanks last. */
+function reverseFilledRows({ entries, edits }, ascendingIndexes, columnKey) {
+  const filledCount = findFirstPosition(ascendingIndexes, index => {
+    const entry = entries[index];
+    return getCellValue(entry, edits.get(entry.key), columnKey) === null;
+  });
+  return ascendingIndexes
+    .slice(0, filledCount)
+    .reverse()
+    .concat(ascendingIndexes.slice(filledCount));
+}
+
+/** Returns the indexes of `content.entries` in sorted order. Descending is the reverse, except that blanks stay last. */
+export function* getSortedIndexes(content, { columnKey, isDescending }) {
+  const indexes = yield* getAscendingIndexes(content, columnKey);
+  return isDescending
+    ? reverseFilledRows(content, indexes, columnKey)
+    : indexes;
 }

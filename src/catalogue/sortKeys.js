@@ -1,61 +1,54 @@
 import { getCellValue } from './cellValues';
+import { getColumn } from './columns';
 import { foldText } from './foldText';
+import { getRowValues } from './queryCache';
 
 // A sort key is a number or a string that `<` orders, or null for a blank cell.
 
 /** Sorts before every character of a name. */
 const SEGMENT_SEPARATOR = '\0';
+const NUMBER_PATTERN = /(\d+)/;
+const LEADING_ZEROS_PATTERN = /^0+/;
 
-const prefixWithLength = (_, digits) =>
-  '0' + String.fromCharCode(digits.length) + digits;
-
-/** Shorter numbers sort first, so "2" precedes "10". */
-function createNaturalKey(text) {
-  return foldText(text).replace(/0*(\d+)/g, prefixWithLength);
+/** Prefixes each number with its length, so that "2" precedes "10". */
+export function createNaturalKey(text) {
+  const parts = foldText(text).split(NUMBER_PATTERN);
+  for (let index = 1; index < parts.length; index += 2) {
+    const part = parts[index];
+    const digits =
+      part[0] === '0' ? part.replace(LEADING_ZEROS_PATTERN, '') : part;
+    parts[index] = '0' + String.fromCharCode(digits.length) + digits;
+  }
+  return parts.join('');
 }
 
-/** Returns a function whose keys put each directory directly before its contents. */
-function createPathKeyFactory() {
-  const keysByDirectoryPath = new Map();
-
-  function createFileKey(path) {
-    const separatorIndex = path.lastIndexOf('/');
-    const nameKey = createNaturalKey(path.slice(separatorIndex + 1));
-    return separatorIndex === -1
-      ? nameKey
-      : getDirectoryKey(path.slice(0, separatorIndex)) + nameKey;
-  }
-
-  function getDirectoryKey(path) {
-    let key = keysByDirectoryPath.get(path);
-    if (key === undefined) {
-      // The exact name keeps the contents of "Photos" and "photos" apart.
-      const name = path.slice(path.lastIndexOf('/') + 1);
-      key = [createFileKey(path), name, ''].join(SEGMENT_SEPARATOR);
-      keysByDirectoryPath.set(path, key);
-    }
-    return key;
-  }
-
-  return (path, entry) =>
-    entry.isDirectory ? getDirectoryKey(path) : createFileKey(path);
+/** The exact name keeps the contents of "Photos" and "photos" apart. */
+export function createDirectoryKey(name) {
+  return createNaturalKey(name) + SEGMENT_SEPARATOR + name + SEGMENT_SEPARATOR;
 }
 
-function createKeyFactory(column) {
-  if (column.key === 'relativePath') {
-    return createPathKeyFactory();
-  }
+/** Puts each directory directly before its contents. */
+function createPathKey(path, isDirectory) {
+  const segments = path.split('/');
+  const fileKey = isDirectory ? '' : createNaturalKey(segments.pop());
+  return segments.map(createDirectoryKey).join('') + fileKey;
+}
+
+export function createSortKey(entry, entryEdits, column) {
+  const value = getCellValue(entry, entryEdits, column.key);
   // Numbers, times, ISO 8601 strings and hex digests are their own keys.
-  return column.type === 'text' && column.group !== 'hash'
-    ? createNaturalKey
-    : value => value;
+  if (value === null || column.type !== 'text' || column.group === 'hash') {
+    return value;
+  }
+  return column.key === 'relativePath'
+    ? createPathKey(value, entry.isDirectory)
+    : createNaturalKey(value);
 }
 
-/** Returns a function from `(entry, entryEdits)` to the row's sort key in `column`. */
-export function createSortKeyReader(column) {
-  const createKey = createKeyFactory(column);
-  return (entry, entryEdits) => {
-    const value = getCellValue(entry, entryEdits, column.key);
-    return value === null ? null : createKey(value, entry);
-  };
+/** Returns the cached sort key of each entry in one column. */
+export function getSortKeys(content, columnKey) {
+  const column = getColumn(columnKey);
+  return getRowValues(content, `sortKeys:${columnKey}`, (entry, entryEdits) =>
+    createSortKey(entry, entryEdits, column),
+  );
 }

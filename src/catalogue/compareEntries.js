@@ -1,0 +1,239 @@
+// Compares a list with a copy. Each entry of either side becomes a file:
+// - `entry`, `path` (in NFC), `isCopy` and `isRemoved`.
+// - `sha256`: the list's stored hash or one read for this comparison, or null.
+// - `failure`: the VerificationReason for which there is no hash, or null.
+// - `partner`: the matching file of the other side, or null.
+import { composeText } from './foldText';
+import { getUnpairedFiles, pairFiles } from './pairFiles';
+import { sortByPath } from './pathOrder';
+import { forEachInSteps, runStepsInTimeSlices } from './steps';
+import { VerificationReason } from './verificationReasons';
+
+const UNIQUE = { isUniqueKeyRequired: true };
+
+function getInitialFailure(entry, isCopy) {
+  if (entry.isSymbolicLink) {
+    return VerificationReason.SYMBOLIC_LINK;
+  }
+  if (isCopy) {
+    return entry.errorCode === null ? null : VerificationReason.COPY_UNREADABLE;
+  }
+  return entry.isDirectory ? VerificationReason.SOURCE_UNREADABLE : null;
+}
+
+/** A directory takes part only if it could not be listed, to show the gap. */
+function* createFiles(entries, removedKeys, isCopy) {
+  const files = [];
+  const removedFiles = [];
+  yield* forEachInSteps(entries, entry => {
+    if (!entry.isDirectory || entry.errorCode !== null) {
+      const isRemoved = removedKeys.has(entry.key);
+      (isRemoved ? removedFiles : files).push({
+        entry,
+        path: composeText(entry.relativePath),
+        isCopy,
+        isRemoved,
+        sha256: isCopy ? null : entry.sha256,
+        failure: getInitialFailure(entry, isCopy),
+        partner: null,
+      });
+    }
+  });
+  // Coming last, a removed row never takes the partner of a remaining one.
+  return files.concat(removedFiles);
+}
+
+function haveDifferentSizes({ entry: first }, { entry: second }) {
+  return (
+    first.sizeBytes !== null &&
+    second.sizeBytes !== null &&
+    first.sizeBytes !== second.sizeBytes
+  );
+}
+
+const canHaveContent = ({ entry }) =>
+  !entry.isDirectory && !entry.isSymbolicLink;
+
+/** Returns a test of whether a file's size allows it to equal one of `files`. An unknown size allows any. */
+function createSizeTest(files) {
+  const sizes = new Set(
+    files.filter(canHaveContent).map(file => file.entry.sizeBytes),
+  );
+  return file =>
+    canHaveContent(file) &&
+    sizes.size > 0 &&
+    (file.entry.sizeBytes === null ||
+      sizes.has(null) ||
+      sizes.has(file.entry.sizeBytes));
+}
+
+/** Returns the sequences of files to hash: each pair of equal size, and each unpaired file that may have moved. */
+function* planHashing(listFiles, copyFiles) {
+  const unpairedCopyFiles = getUnpairedFiles(copyFiles);
+  const hasListFileSize = createSizeTest(getUnpairedFiles(listFiles));
+  const hasCopyFileSize = createSizeTest(unpairedCopyFiles);
+  const sequences = [];
+
+  function addSequence(files) {
+    const unhashedFiles = files.filter(file => file.sha256 === null);
+    if (unhashedFiles.length > 0 && files.every(file => !file.failure)) {
+      sequences.push(unhashedFiles);
+    }
+  }
+
+  yield* forEachInSteps(listFiles, file => {
+    if (file.partner === null) {
+      addSequence(hasCopyFileSize(file) ? [file] : []);
+    } else if (!file.isRemoved && !haveDifferentSizes(file, file.partner)) {
+      addSequence([file, file.partner]);
+    }
+  });
+  yield* forEachInSteps(unpairedCopyFiles.filter(hasListFileSize), file =>
+    addSequence([file]),
+  );
+  return sequences;
+}
+
+/** Files that share a path, such as picks of one name, are told apart by content later. */
+function* pairByPath(listFiles, copyFiles) {
+  yield* pairFiles(listFiles, copyFiles, file => file.entry.key, UNIQUE);
+  yield* pairFiles(listFiles, copyFiles, file => file.path, UNIQUE);
+}
+
+/** Among files of equal content, the same path is preferred, then the same name. */
+function* pairByContent(listFiles, copyFiles) {
+  for (const getLabel of [
+    file => file.path,
+    file => composeText(file.entry.name),
+    () => '',
+  ]) {
+    yield* pairFiles(listFiles, copyFiles, file =>
+      file.sha256 === null ? null : file.sha256 + getLabel(file),
+    );
+  }
+}
+
+function classifyPair(listFile, copyFile) {
+  if (
+    canHaveContent(listFile) &&
+    canHaveContent(copyFile) &&
+    haveDifferentSizes(listFile, copyFile)
+  ) {
+    return ['changed', VerificationReason.SIZE_DIFFERS];
+  }
+  if (listFile.sha256 === null || copyFile.sha256 === null) {
+    const reason = copyFile.failure ?? listFile.failure;
+    return ['unchecked', reason ?? VerificationReason.UNDECIDED];
+  }
+  if (listFile.sha256 !== copyFile.sha256) {
+    return ['changed', VerificationReason.CONTENT_DIFFERS];
+  }
+  return [listFile.path === copyFile.path ? 'identical' : 'moved', null];
+}
+
+/** Returns a function that classifies an unpaired file against the unpaired `otherFiles` of the other side. */
+function createUnpairedClassifier(otherFiles, status, getGapReason) {
+  const candidates = otherFiles.filter(file => !file.isRemoved);
+  const hasCandidateSize = createSizeTest(candidates);
+  const hasUnhashedCandidateSize = createSizeTest(
+    candidates.filter(file => file.sha256 === null),
+  );
+  return file => {
+    const gapReason = file.entry.isDirectory
+      ? file.failure
+      : getGapReason(file.entry);
+    if (gapReason !== null) {
+      return ['unchecked', gapReason];
+    }
+    const mayHaveMoved =
+      file.sha256 === null
+        ? hasCandidateSize(file)
+        : hasUnhashedCandidateSize(file);
+    return mayHaveMoved
+      ? ['unchecked', file.failure ?? VerificationReason.UNDECIDED]
+      : [status, null];
+  };
+}
+
+function createResult([status, reason], listFile, copyFile) {
+  return {
+    status,
+    reason,
+    relativePath: (listFile ?? copyFile).entry.relativePath,
+    entry: listFile?.entry ?? null,
+    copyEntry: copyFile?.entry ?? null,
+    sha256: listFile?.sha256 ?? null,
+    copySha256: copyFile?.sha256 ?? null,
+  };
+}
+
+function* createResults(listFiles, copyFiles, options) {
+  const unpairedCopyFiles = getUnpairedFiles(copyFiles);
+  const classifyListFile = createUnpairedClassifier(
+    unpairedCopyFiles,
+    'missing',
+    options.getCopyGapReason,
+  );
+  const classifyCopyFile = createUnpairedClassifier(
+    getUnpairedFiles(listFiles),
+    'new',
+    options.getListGapReason,
+  );
+  const results = [];
+  yield* forEachInSteps(listFiles, file => {
+    if (!file.isRemoved) {
+      const verdict = file.partner
+        ? classifyPair(file, file.partner)
+        : classifyListFile(file);
+      results.push(createResult(verdict, file, file.partner));
+    }
+  });
+  yield* forEachInSteps(unpairedCopyFiles, file => {
+    if (!file.isRemoved) {
+      results.push(createResult(classifyCopyFile(file), null, file));
+    }
+  });
+  const order = yield* sortByPath({
+    entries: results.map(result => result.entry ?? result.copyEntry),
+    edits: new Map(),
+  });
+  return order.map(index => results[index]);
+}
+
+/**
+ * Resolves to one result per file, in path order, from scanned values only.
+ *
+ * - `hashFiles(sequences)` sets `sha256` or `failure` on the files of each
+ *   sequence in turn, and may skip those after a failure.
+ * - `getCopyGapReason(entry)` returns why the copy's listing cannot show that a
+ *   list entry is missing, or null. `getListGapReason(copyEntry)` returns why the
+ *   list cannot show that a file of the copy is new, or null.
+ */
+export async function compareEntries({
+  entries,
+  copyEntries,
+  removedKeys,
+  hashFiles,
+  getCopyGapReason = () => null,
+  getListGapReason = () => null,
+}) {
+  let listFiles;
+  let copyFiles;
+
+  function* prepareHashing() {
+    listFiles = yield* createFiles(entries, removedKeys, false);
+    copyFiles = yield* createFiles(copyEntries, removedKeys, true);
+    yield* pairByPath(listFiles, copyFiles);
+    return yield* planHashing(listFiles, copyFiles);
+  }
+
+  function* finishComparison() {
+    yield* pairByContent(listFiles, copyFiles);
+    yield* pairFiles(listFiles, copyFiles, file => file.path);
+    const options = { getCopyGapReason, getListGapReason };
+    return yield* createResults(listFiles, copyFiles, options);
+  }
+
+  await hashFiles(await runStepsInTimeSlices(prepareHashing()));
+  return runStepsInTimeSlices(finishComparison());
+}

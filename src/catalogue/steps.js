@@ -1,0 +1,37 @@
+// Long work is written as a generator that yields between short steps, so that
+// the same code runs at once or in time slices.
+import { createTimeSlicer } from '../runtime/timeSlicer';
+
+const ITEMS_PER_STEP = 500;
+
+export function* forEachInSteps(items, visitItem) {
+  for (let start = 0; start < items.length; start += ITEMS_PER_STEP) {
+    const end = Math.min(start + ITEMS_PER_STEP, items.length);
+    for (let index = start; index < end; index++) {
+      visitItem(items[index], index);
+    }
+    yield;
+  }
+}
+
+/** Runs the generator `steps` to its end and returns its result. */
+export function runSteps(steps) {
+  let step = steps.next();
+  while (!step.done) {
+    step = steps.next();
+  }
+  return step.value;
+}
+
+/** Like runSteps, but yields to the event loop between time slices. Rejects with CANCELLED on abort. */
+export async function runStepsInTimeSlices(steps, signal) {
+  const timeSlicer = createTimeSlicer(signal);
+  let step = steps.next();
+  while (!step.done) {
+    if (timeSlicer.isExpired()) {
+      await timeSlicer.yieldControl();
+    }
+    step = steps.next();
+  }
+  return step.value;
+}

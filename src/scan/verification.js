@@ -1,0 +1,203 @@
+import { compareEntries } from '../catalogue/compareEntries';
+import { composeText } from '../catalogue/foldText';
+import {
+  VERIFICATION_STATUSES,
+  VerificationReason,
+} from '../catalogue/verificationReasons';
+import { ErrorCode } from '../runtime/errors';
+import { forEachInTimeSlices } from './iteration';
+import { isInsideAny, listEntries } from './listEntries';
+import { listPickedFiles } from './listPickedFiles';
+import { createProgress } from './progress';
+import { hashFiles } from './verificationHashing';
+
+export { VERIFICATION_STATUSES, VerificationReason };
+
+const REASONS_BY_STOP_REASON = {
+  cancelled: VerificationReason.CANCELLED,
+  limit: VerificationReason.LIMIT_REACHED,
+  sourceLost: VerificationReason.COPY_UNREADABLE,
+};
+
+/** Android names one document differently under each picked directory, in the `tree` segment of its URI. */
+const getFileIdentity = uri =>
+  uri.replace(/^(content:\/\/[^/]+)\/tree\/[^/]+(?=\/document\/)/, '$1');
+
+function isPartial({ status, partialReason }) {
+  return status === 'error' ? Boolean(partialReason) : status !== 'ready';
+}
+
+/** Resolves to `{ entries, stopReason }`. */
+async function listCopy({
+  services,
+  catalogue,
+  content,
+  source,
+  signal,
+  progress,
+}) {
+  const uri = source?.uri ?? catalogue.sourceUri;
+  if (uri !== null) {
+    await services.sourcePicker.restoreAccess(uri);
+    return listEntries({
+      fileSystem: services.fileSystem,
+      uri,
+      includeSubdirectories: catalogue.includeSubdirectories,
+      kindFilter: catalogue.kindFilter,
+      signal,
+      onProgress: progress.update,
+    });
+  }
+  const { entries, stopReason } = await listPickedFiles({
+    services,
+    files: content.entries,
+    signal,
+    onProgress: progress.update,
+  });
+  return {
+    entries: entries.filter(entry => entry.errorCode !== ErrorCode.NOT_FOUND),
+    stopReason,
+  };
+}
+
+async function isOwnSourceOf({ catalogue, content, source }, copyEntries) {
+  if (source === null || source.uri === catalogue.sourceUri) {
+    return true;
+  }
+  const identities = new Set();
+  let hasSharedFile = false;
+  await forEachInTimeSlices(content.entries, entry =>
+    identities.add(getFileIdentity(entry.uri)),
+  );
+  await forEachInTimeSlices(copyEntries, entry => {
+    hasSharedFile ||=
+      !entry.isDirectory && identities.has(getFileIdentity(entry.uri));
+  });
+  return hasSharedFile;
+}
+
+/** Returns a function that gives `reason` for an entry below a directory that `entries` could not list, and otherwise `fallbackReason`. */
+function createGapFinder(entries, reason, fallbackReason) {
+  const unlistedPaths = new Set(
+    entries
+      .filter(entry => entry.isDirectory && entry.errorCode !== null)
+      .map(entry => composeText(entry.relativePath)),
+  );
+  return entry =>
+    isInsideAny(composeText(entry.relativePath), unlistedPaths)
+      ? reason
+      : fallbackReason;
+}
+
+/** Keeps a file from being compared with itself: a row without a stored hash gets none. */
+function excludeSourceFiles(sequences) {
+  return sequences.filter(([firstFile]) => {
+    if (!firstFile.isCopy) {
+      firstFile.failure = VerificationReason.NO_STORED_HASH;
+    }
+    return firstFile.isCopy;
+  });
+}
+
+function hasSkippedSubdirectories({ catalogue, content, source }, copyEntries) {
+  const isDirectoryListed = source !== null || catalogue.sourceUri !== null;
+  if (catalogue.includeSubdirectories || !isDirectoryListed) {
+    return false;
+  }
+  // A kind filter hides the directory rows that would tell.
+  return (
+    catalogue.kindFilter !== 'all' ||
+    [content.entries, copyEntries].some(entries =>
+      entries.some(entry => entry.isDirectory),
+    )
+  );
+}
+
+function countStatuses(results) {
+  const counts = Object.fromEntries(
+    VERIFICATION_STATUSES.map(status => [status, 0]),
+  );
+  results.forEach(result => {
+    counts[result.status] += 1;
+  });
+  return counts;
+}
+
+async function runVerification(options) {
+  const { catalogue, content, progress } = options;
+  const { entries, removedKeys } = content;
+  progress.startPhase('listing');
+  const { entries: copyEntries, stopReason } = await listCopy(options);
+  progress.update({ foundCount: copyEntries.length });
+
+  const isOwnSource = await isOwnSourceOf(options, copyEntries);
+  const isPartialList = isPartial(catalogue);
+  const results = await compareEntries({
+    entries,
+    copyEntries,
+    removedKeys,
+    hashFiles: sequences =>
+      hashFiles(
+        isOwnSource ? excludeSourceFiles(sequences) : sequences,
+        options,
+      ),
+    getCopyGapReason: createGapFinder(
+      copyEntries,
+      VerificationReason.COPY_UNREADABLE,
+      REASONS_BY_STOP_REASON[stopReason] ?? null,
+    ),
+    getListGapReason: createGapFinder(
+      entries,
+      VerificationReason.SOURCE_UNREADABLE,
+      isPartialList ? VerificationReason.PARTIAL_LIST : null,
+    ),
+  });
+
+  const counts = countStatuses(results);
+  const isComplete =
+    counts.unchecked === 0 && stopReason === null && !isPartialList;
+  return {
+    results,
+    counts,
+    isComplete,
+    isSuccessful:
+      isComplete && results.length > 0 && counts.identical === results.length,
+    isOwnSource,
+    exclusions: {
+      subdirectories: hasSkippedSubdirectories(options, copyEntries),
+      kindFilter: catalogue.kindFilter,
+      removedCount: entries.filter(entry => removedKeys.has(entry.key)).length,
+      isPartialList,
+      isCancelled:
+        stopReason === 'cancelled' ||
+        results.some(result => result.reason === VerificationReason.CANCELLED),
+      isLimitReached: stopReason === 'limit',
+    },
+  };
+}
+
+/**
+ * Compares the list with the picked directory `source`, or with its own source
+ * if that is null. Changes neither. A directory that holds any of the list's
+ * own files counts as its own source. Resolves, also after an abort, to:
+ * - `results`: `{ status, reason, relativePath, entry, copyEntry, sha256,
+ *   copySha256 }` for each file, in path order, with null for an absent side.
+ * - `counts`: the number of results for each of VERIFICATION_STATUSES.
+ * - `isComplete`: nothing is unchecked and the list is not partial.
+ * - `isSuccessful`: complete, with at least one file and every file identical.
+ * - `isOwnSource`, and `exclusions`, which names what was left out.
+ *
+ * Rejects if the directory itself cannot be listed.
+ */
+export async function verifyCopy({
+  source = null,
+  onProgress = () => {},
+  ...options
+}) {
+  const progress = createProgress(onProgress);
+  try {
+    return await runVerification({ ...options, source, progress });
+  } finally {
+    progress.stop();
+  }
+}
