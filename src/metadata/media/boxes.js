@@ -45,3 +45,15 @@ export async function listBoxes(rangeReader, parent, stopType) {
   }
   return boxes;
 }
+
+/** Resolves to the box at a path of types below `parent`, or to undefined. */
+export async function findDescendantBox(rangeReader, parent, types) {
+  let box = parent;
+  for (const type of types) {
+    box = (await listBoxes(rangeReader, box, type)).at(-1);
+    if (box?.type !== type) {
+      return undefined;
+    }
+  }
+  return box;
+}

@@ -1,6 +1,6 @@
 // The camera, time and position that phones record in a video.
-const DATE_PATTERN =
-  /^([12]\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d)(?:\.\d+)?(?:([+-][01]\d):?([0-5]\d))?$/;
+import { parseCaptureTime } from '../image/captureTime';
+
 const COORDINATES_PATTERN =
   /^([+-]\d{1,2}(?:\.\d+)?)([+-]\d{1,3}(?:\.\d+)?)(?!\d)/;
 
@@ -17,11 +17,7 @@ export function parseCoordinates(text) {
 
 /** A time in UTC ("Z") is not the camera's local time, so it gives null. */
 function parseLocalTime(text) {
-  const [, localTime = null, offsetHours, offsetMinutes] =
-    DATE_PATTERN.exec(text) ?? [];
-  return offsetHours === undefined
-    ? localTime
-    : `${localTime}${offsetHours}:${offsetMinutes}`;
+  return /Z$/.test(text) ? null : parseCaptureTime(text);
 }
 
 /** Maps the QuickTime metadata keys among music-metadata's native MP4 tags to columns. */

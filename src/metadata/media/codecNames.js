@@ -22,7 +22,8 @@ const CODEC_PATTERNS = [
   ['Vorbis', /vorbis/i],
   ['Speex', /speex/i],
   ['E-AC-3', /^(A_)?E-?AC-?3/],
-  ['AC-3', /^(A_)?AC-?3|^DVM$/],
+  ['AC-3', /^(A_)?AC-?3|^DVM$/i],
+  ['AMR', /^samr$/],
   ['DTS', /^(A_)?DTS/],
   ['WMA', /^WMA|Windows Media Audio/],
   ['WMV', /^WMV|Windows Media Video/i],
@@ -31,6 +32,8 @@ const CODEC_PATTERNS = [
   ['µ-law', /^m?u-?law|G\.711 mu-law/i],
   ['PCM', /^(A_)?L?PCM|IEEE_FLOAT|^not compressed|floating point/i],
 ];
+// Printable text, except Matroska's IDs for "a Windows codec".
+const CODEC_NAME_PATTERN = /^(?!MS\/)[ -~]+$/;
 
 /** Returns the common name of a track's codec, or else the name that the file gives. */
 export function getCodecName({ codecName, codecId }) {
@@ -43,5 +46,5 @@ export function getCodecName({ codecName, codecId }) {
   }
   // The library puts an unknown MP4 sample entry in angle brackets.
   const name = codecName?.replace(/^<(.*)>$/, '$1');
-  return /^[ -~]+$/.test(name) ? name : undefined;
+  return CODEC_NAME_PATTERN.test(name) ? name : undefined;
 }

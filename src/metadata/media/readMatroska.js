@@ -1,6 +1,6 @@
 // MKV, MKA and WebM. music-metadata visits every cluster of a file that has no
 // duration or no index entry past the clusters, so it is given such a file without them.
-import { decodeLatin1 } from '../bytes';
+import { decodeLatin1, decodeUtf8 } from '../bytes';
 import { MAX_BLOCK_BYTES, MAX_TEXT_LENGTH } from '../limits';
 import { fillBlanks, tryParse } from '../values';
 import { joinRanges } from './joinRanges';
@@ -112,8 +112,7 @@ async function readLayout(rangeReader) {
         clusterOffset - contentStart,
       )),
     writingApplication:
-      application &&
-      new TextDecoder().decode(await readContent(rangeReader, application)),
+      application && decodeUtf8(await readContent(rangeReader, application)),
   };
 }
 

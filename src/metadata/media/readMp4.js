@@ -1,31 +1,63 @@
-// MP4, M4A, MOV and 3GP. music-metadata reports no track once any box in its input
-// is damaged, so it is given only the movie box and, if that fails, each part of it.
-import { decodeLatin1 } from '../bytes';
+// MP4, M4A, MOV and 3GP. music-metadata reports nothing once any box in its input
+// is damaged, so it is given only the movie box and, if that fails, each track and tag alone.
+import { TrackType } from 'music-metadata';
+import { createDataView, decodeLatin1 } from '../bytes';
 import { fillBlanks, tryParse } from '../values';
-import { listBoxes } from './boxes';
+import { readAudioConfiguration } from './audioConfiguration';
+import { findDescendantBox, listBoxes } from './boxes';
 import { getCaptureValues } from './captureValues';
 import { joinRanges } from './joinRanges';
 import { parseMedia } from './parseMedia';
-import { getTagValues, getTrackValues } from './resultValues';
+import { getTagValues, getTrackValues, selectMainTrack } from './resultValues';
 import { readUserData } from './userData';
 
-// A size of 0 means that the box extends to the end of its input.
+// A size of 0 means that a box extends to the end of its input.
 const MOVIE_HEADER = new TextEncoder().encode('\0\0\0\0moov');
-const MOVIE_PART_TYPES = ['trak', 'udta', 'meta'];
-// Canon raw photos use this container, with their images as tracks.
-const CANON_RAW_BRAND = 'crx ';
+const METADATA_HEADER = new TextEncoder().encode('\0\0\0\0meta\0\0\0\0');
+const ITEM_LIST_HEADER = new TextEncoder().encode('\0\0\0\0ilst');
 
-function parseMovie(rangeReader, childBoxes) {
-  return parseMedia(joinRanges(rangeReader, [MOVIE_HEADER, ...childBoxes]));
+const filterBoxes = (boxes, type) => boxes.filter(box => box.type === type);
+
+function parseMovie(rangeReader, parts) {
+  return parseMedia(joinRanges(rangeReader, [MOVIE_HEADER, ...parts]));
 }
 
-async function parseMovieParts(rangeReader, childBoxes) {
-  const headerBoxes = childBoxes.filter(box => box.type === 'mvhd');
+async function parseEachTag(rangeReader, { contentStart, end }) {
+  // MP4 has a version and flags before the children, and QuickTime has not.
+  const isQuickTime =
+    decodeLatin1(await rangeReader.readBytes(contentStart + 4, 4)) === 'hdlr';
+  const boxes = await listBoxes(rangeReader, {
+    contentStart: isQuickTime ? contentStart : contentStart + 4,
+    end,
+  });
+  const prefix = [
+    METADATA_HEADER,
+    ...filterBoxes(boxes, 'keys'),
+    ITEM_LIST_HEADER,
+  ];
   const results = [];
-  for (const box of childBoxes) {
-    if (MOVIE_PART_TYPES.includes(box.type)) {
-      results.push(await parseMovie(rangeReader, [...headerBoxes, box]));
+  for (const listBox of filterBoxes(boxes, 'ilst')) {
+    for (const itemBox of await listBoxes(rangeReader, listBox)) {
+      results.push(await parseMovie(rangeReader, [...prefix, itemBox]));
     }
+  }
+  return results;
+}
+
+async function parseEachTrackAndTag(rangeReader, movieChildren) {
+  const headerBoxes = filterBoxes(movieChildren, 'mvhd');
+  const results = [await parseMovie(rangeReader, headerBoxes)];
+  for (const trackBox of filterBoxes(movieChildren, 'trak')) {
+    results.push(await parseMovie(rangeReader, [...headerBoxes, trackBox]));
+  }
+  const metadataBoxes = filterBoxes(movieChildren, 'meta');
+  for (const box of filterBoxes(movieChildren, 'udta')) {
+    metadataBoxes.push(
+      ...filterBoxes(await listBoxes(rangeReader, box), 'meta'),
+    );
+  }
+  for (const box of metadataBoxes) {
+    results.push(...(await parseEachTag(rangeReader, box)));
   }
   return results;
 }
@@ -46,36 +78,59 @@ async function parseFragmentedFile(rangeReader, file) {
     : parseMedia(joinRanges(rangeReader, [{ start: 0, end: lastBox.end }]));
 }
 
+async function readTrackId(rangeReader, trackBox) {
+  const header = await findDescendantBox(rangeReader, trackBox, ['tkhd']);
+  const bytes = await rangeReader.readBytes(header.contentStart, 24);
+  // The ID follows two times, which have 64 bits in version 1.
+  return createDataView(bytes).getUint32(bytes[0] === 1 ? 20 : 12);
+}
+
+async function readMainAudioConfiguration(rangeReader, movieChildren, tracks) {
+  const audioTrack = selectMainTrack(
+    tracks.filter(({ type }) => type === TrackType.audio),
+  );
+  for (const trackBox of audioTrack ? filterBoxes(movieChildren, 'trak') : []) {
+    if ((await readTrackId(rangeReader, trackBox)) === audioTrack.id) {
+      return readAudioConfiguration(rangeReader, trackBox);
+    }
+  }
+  return {};
+}
+
 export async function readMp4(rangeReader, metadata) {
-  if (decodeLatin1(await rangeReader.readBytes(8, 4)) === CANON_RAW_BRAND) {
-    return;
-  }
   const file = { contentStart: 0, end: rangeReader.sizeBytes };
-  const movieBox = (await listBoxes(rangeReader, file, 'moov')).at(-1);
-  if (movieBox?.type !== 'moov') {
+  const movieBox = await findDescendantBox(rangeReader, file, ['moov']);
+  if (movieBox === undefined) {
     return;
   }
-  const childBoxes = await listBoxes(rangeReader, movieBox);
-  const isFragmented = childBoxes.some(box => box.type === 'mvex');
+  const movieChildren = await listBoxes(rangeReader, movieBox);
+  const isFragmented = movieChildren.some(box => box.type === 'mvex');
   const wholeResult = isFragmented
     ? await parseFragmentedFile(rangeReader, file)
-    : await parseMovie(rangeReader, childBoxes);
+    : await parseMovie(rangeReader, movieChildren);
   const results = wholeResult.isComplete
     ? [wholeResult]
-    : await parseMovieParts(rangeReader, childBoxes);
+    : await parseEachTrackAndTag(rangeReader, movieChildren);
 
-  const tracks = results.flatMap(result => result.tracks);
-  const trackValues = getTrackValues(tracks);
+  // The movie header of a fragmented file does not count the fragments.
   if (wholeResult.isComplete || !isFragmented) {
-    const durations = results.map(({ format }) => format.containerDuration);
-    trackValues.durationSeconds = durations.find(Number.isFinite);
+    fillBlanks(metadata, {
+      durationSeconds: results[0].format.containerDuration,
+    });
   }
-  fillBlanks(metadata, trackValues);
+  const tracks = results.flatMap(result => result.tracks);
+  await tryParse(async () =>
+    fillBlanks(
+      metadata,
+      await readMainAudioConfiguration(rangeReader, movieChildren, tracks),
+    ),
+  );
+  fillBlanks(metadata, getTrackValues(tracks));
   for (const result of results) {
     fillBlanks(metadata, getTagValues(result, tracks));
     fillBlanks(metadata, getCaptureValues(result.native.iTunes ?? []));
   }
-  for (const box of childBoxes.filter(({ type }) => type === 'udta')) {
+  for (const box of filterBoxes(movieChildren, 'udta')) {
     await readUserData(rangeReader, box, metadata);
   }
 }

@@ -2,8 +2,16 @@
 import { getArtist, TrackType } from 'music-metadata';
 import { getCodecName } from './codecNames';
 
-// iTunes and MediaMonkey keep private data in comment frames with these descriptions.
-const PRIVATE_COMMENT_PATTERN = /^(iTun|Songs-DB)/;
+// Players keep private data in comment frames with these descriptions.
+const PRIVATE_COMMENT_PATTERN = /^(iTun|Songs-DB|MusicMatch)/;
+// The version field of a LAME header has a fixed width, and junk may fill it.
+const LAME_VERSION_PATTERN = /^LAME \d\.\d+(\.\d|[abr])?/;
+// Containers record other values for these codecs, such as the rate of the encoder's input.
+const FIXED_AUDIO_VALUES = new Map([
+  ['Opus', { audioSampleRate: 48000 }],
+  ['AMR', { audioSampleRate: 8000, audioChannelCount: 1 }],
+  ['AMR-WB', { audioSampleRate: 16000, audioChannelCount: 1 }],
+]);
 const STILL_IMAGE_CODECS = ['JPEG', 'PNG'];
 const MIN_MOTION_FRAME_RATE = 1;
 
@@ -18,7 +26,7 @@ function isMotionVideo({ type, codecName, video }) {
   );
 }
 
-function selectMainTrack(tracks) {
+export function selectMainTrack(tracks) {
   const isPlayed = track =>
     track.flagEnabled !== false && track.flagDefault !== false;
   return tracks.find(isPlayed) ?? tracks[0];
@@ -49,6 +57,7 @@ export function getTrackValues(tracks) {
     audioBitRate: toKilobits(audioTrack?.bitrate),
     audioSampleRate: audio?.outputSamplingFrequency ?? audio?.samplingFrequency,
     audioChannelCount: audio?.channels,
+    ...FIXED_AUDIO_VALUES.get(audioTrack && getCodecName(audioTrack)),
     videoBitRate: toKilobits(videoTrack?.bitrate),
     ...getDisplayedSize(videoTrack?.video ?? {}),
   };
@@ -71,8 +80,34 @@ function createAudioTrack(format) {
 export function getStreamValues({ format, tracks }) {
   return {
     ...getTrackValues(tracks.length > 0 ? tracks : [createAudioTrack(format)]),
+    // The library names WavPack's codec after the decoded audio.
+    ...(format.container === 'WavPack' && { codecs: format.container }),
     durationSeconds: format.containerDuration ?? format.duration,
   };
+}
+
+function findNativeValue(native, idPattern) {
+  const tags = Object.values(native).flat();
+  return tags.find(({ id }) => idPattern.test(id))?.value;
+}
+
+function getComments({ common, native }) {
+  // FFmpeg writes an MP3's comment as user text, and the library does not map Matroska's file comment.
+  return (
+    findNativeValue(native, /^(TXXX|album):comment$/i) ??
+    common.comments
+      ?.filter(({ descriptor }) => !PRIVATE_COMMENT_PATTERN.test(descriptor))
+      .map(({ text }) => text)
+  );
+}
+
+function getApplication({ common, format, native }) {
+  return (
+    findNativeValue(native, /^encoder$/i) ||
+    common.encodedBy ||
+    common.encoderSettings ||
+    (LAME_VERSION_PATTERN.exec(format.tool)?.[0] ?? format.tool)
+  );
 }
 
 function getYear({ year, releaseDate, recordingDate, originalDate }) {
@@ -81,23 +116,31 @@ function getYear({ year, releaseDate, recordingDate, originalDate }) {
 }
 
 /** Returns the values of the tags. `tracks` tells a video's creator from an audio encoder. */
-export function getTagValues({ common, format }, tracks) {
-  const application = common.encodedBy ?? common.encoderSettings;
-  return {
+export function getTagValues(result, tracks) {
+  const { common } = result;
+  const comments = getComments(result);
+  const application = getApplication(result);
+  const sharedValues = {
     title: common.title,
     authors: getArtist(common) ?? common.albumArtist,
     album: common.album,
     trackNumber: common.trackNumber,
     genre: common.genres,
     releaseYear: getYear(common),
-    comments: common.comments
-      ?.filter(({ descriptor }) => !PRIVATE_COMMENT_PATTERN.test(descriptor))
-      .map(({ text }) => text),
     tags: common.keywords,
-    imageDescription: common.description,
     copyright: common.copyright,
-    ...(tracks.some(isMotionVideo)
-      ? { creatorApplication: application }
-      : { audioEncoder: application ?? format.tool }),
   };
+  return tracks.some(isMotionVideo)
+    ? {
+        ...sharedValues,
+        comments,
+        imageDescription: common.description,
+        creatorApplication: application,
+      }
+    : {
+        ...sharedValues,
+        // DESCRIPTION is the comment field of the Vorbis specification.
+        comments: comments?.length > 0 ? comments : common.description,
+        audioEncoder: application,
+      };
 }

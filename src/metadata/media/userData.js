@@ -1,6 +1,6 @@
 // Reads the tags that QuickTime and 3GPP store directly in the `udta` box.
 // music-metadata reads only the iTunes-style list beside them.
-import { createDataView } from '../bytes';
+import { createDataView, decodeUtf16, decodeUtf8 } from '../bytes';
 import { MAX_TEXT_LENGTH } from '../limits';
 import { fillBlanks, tryParse } from '../values';
 import { listBoxes } from './boxes';
@@ -35,7 +35,7 @@ const MIN_ISO_LANGUAGE_CODE = 0x400;
 
 function decodeUnicode(bytes) {
   const isUtf16 = bytes[0] === 0xfe && bytes[1] === 0xff;
-  return new TextDecoder(isUtf16 ? 'utf-16be' : 'utf-8').decode(bytes);
+  return isUtf16 ? decodeUtf16(bytes, false) : decodeUtf8(bytes);
 }
 
 /** The layout is a 16-bit length, a 16-bit language code and the text. */

@@ -10,7 +10,8 @@ import {
 } from './objects';
 import { createSyntaxError } from './syntax';
 
-const TAIL_BYTES = 2048;
+// Leaves room for the padding that some transfers append.
+const TAIL_BYTES = 8192;
 const LINE_BYTES = 96;
 // The standard's entry has 20 bytes, but some writers end it with 1 or 3, not 2.
 const SUBSECTION_PATTERN = /^(\s*(\d+) +(\d+)\s+)(\d{10} \d{5} [nf]\s*)?/;

@@ -126,6 +126,7 @@ export async function openDocument(rangeReader, { trailer, findLocation }) {
 
   return {
     trailer: trailerObject,
+    needsPassword: decryptor === null,
     getObject,
     getValue,
     getStringBytes,

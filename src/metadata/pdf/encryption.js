@@ -165,11 +165,15 @@ export async function createDecryptor(encryption, fileIds) {
     encryption.get('R') >= 5
       ? await deriveSha2FileKey(encryption)
       : deriveMd5FileKey(encryption, fileId);
-  if (fileKey === null) {
-    return null;
-  }
   const stringMethod = getCryptMethod(encryption, 'StrF');
   const streamMethod = getCryptMethod(encryption, 'StmF');
+  // With both methods None, the password protects only attachments.
+  if (
+    fileKey === null &&
+    (stringMethod !== 'None' || streamMethod !== 'None')
+  ) {
+    return null;
+  }
   const isPlainStream = object =>
     object.value.get('Type') === 'Metadata' &&
     encryption.get('EncryptMetadata') === false;

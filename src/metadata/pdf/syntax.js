@@ -4,11 +4,9 @@
 import { createError, ErrorCode } from '../../runtime/errors';
 import { MAX_NESTING_DEPTH } from '../limits';
 
-/* eslint-disable no-control-regex -- NUL is white space in PDF */
 // After white space: a reference, a name, a number or keyword, a comment, or a delimiter.
 const TOKEN_PATTERN =
   /[\0\t\n\f\r ]*(?:(\d{1,10})\s+\d{1,5}\s+R\b|\/([^\0\t\n\f\r ()<>[\]{}/%]*)|([^\0\t\n\f\r ()<>[\]{}/%]+)|(%[^\r\n]*)|(<<|>>|[^\0\t\n\f\r ]))/y;
-/* eslint-enable no-control-regex */
 const STRING_DELIMITER_PATTERN = /\\[^]|[()]/g;
 const STRING_ESCAPE_PATTERN = /\\([0-7]{1,3})|\\(?:\r\n?|\n)|\\([^])/g;
 const ESCAPED_CHARACTERS = { n: '\n', r: '\r', t: '\t', b: '\b', f: '\f' };
