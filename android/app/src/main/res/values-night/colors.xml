@@ -1,0 +1,4 @@
+<resources>
+    <color name="launch_background">#12294D</color>
+    <color name="accent">#5CC4FF</color>
+</resources>
