@@ -1,0 +1,3 @@
+module.exports = async function stopPreviewForRun() {
+  await global.preview.stop();
+};

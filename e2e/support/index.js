@@ -1,0 +1,7 @@
+module.exports = {
+  ...require('./appPage'),
+  ...require('./chromium'),
+  ...require('./previewProcess'),
+  ...require('./remoteServices'),
+  ...require('./systemSheets'),
+};
