@@ -1,0 +1,26 @@
+// A scenario is `{ name, options, run }`. `options` go to `openApp`, and
+// `run(page, capture)` calls `capture(stateName)` at each state that it reaches.
+// A state that ends by itself is captured with `{ isTransient: true }`.
+const SETTLE_DELAY_MS = 700;
+
+const SCENARIOS = [
+  ...require('./homeScenarios'),
+  ...require('./scanScenarios'),
+  ...require('./catalogueScenarios'),
+  ...require('./editingScenarios'),
+  ...require('./exportScenarios'),
+  ...require('./analysisScenarios'),
+  ...require('./variantScenarios'),
+];
+
+/** Lets transitions end and thumbnails load, and clears the focus tint that a tap leaves in a browser. */
+async function waitUntilSettled(page) {
+  await page.evaluate(() => {
+    if (!document.activeElement.matches('input, textarea')) {
+      document.activeElement.blur();
+    }
+  });
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+}
+
+module.exports = { SCENARIOS, waitUntilSettled };

@@ -1,0 +1,148 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { prepareQuery } from '../../catalogue/query';
+import { useApp } from '../../common/AppContext';
+import {
+  useCatalogueView,
+  useShownEntries,
+} from '../../common/CatalogueViewContext';
+import { TextButton } from '../../common/components/Button';
+import { HeaderButton, Screen } from '../../common/components/Screen';
+import { useRunAction } from '../../common/components/Toast';
+import { CatalogueToolbar, DeleteToolbar } from './CatalogueToolbar';
+import { CatalogueControls } from './CatalogueControls';
+import { DuplicateList, WarningList } from './EntryLists';
+import { NoRowsState } from './NoRowsState';
+import { CatalogueTable } from './table/CatalogueTable';
+import { TileGrid } from './TileGrid';
+import { useActionsSheet } from './useActionsSheet';
+import { useDeleteMode } from './useDeleteMode';
+import { useScanActions } from './useScanActions';
+import { useScanReport } from './useScanReport';
+
+function useEntryListComponent(viewMode) {
+  const isShowingDuplicates = useCatalogueView(
+    view => view.duplicates !== null,
+  );
+  const isShowingWarnings = useCatalogueView(view => view.filter.hasWarning);
+  if (isShowingDuplicates) {
+    return DuplicateList;
+  }
+  if (isShowingWarnings) {
+    return WarningList;
+  }
+  return viewMode === 'tiles' ? TileGrid : CatalogueTable;
+}
+
+export function OpenCatalogue({
+  catalogue,
+  content,
+  lastScan,
+  thumbnailGroupId,
+}) {
+  const { actions, strings } = useApp();
+  const navigation = useNavigation();
+  const runAction = useRunAction();
+  const catalogueId = catalogue.id;
+  const entries = useShownEntries(content, catalogue.sort);
+  const deleteMode = useDeleteMode(catalogueId, entries);
+  const scanActions = useScanActions(catalogue);
+  const showActionsSheet = useActionsSheet(catalogue, content, scanActions);
+  const EntryList = useEntryListComponent(catalogue.viewMode);
+  useScanReport(lastScan);
+
+  const updateCatalogue = useCallback(
+    patch => runAction(() => actions.updateCatalogue(catalogueId, patch)),
+    [actions, catalogueId, runAction],
+  );
+  const changeSort = useCallback(
+    async sort => {
+      await prepareQuery(content, sort);
+      await updateCatalogue({ sort });
+    },
+    [content, updateCatalogue],
+  );
+  const openEntry = useCallback(
+    entryKey => navigation.navigate('RowEditor', { catalogueId, entryKey }),
+    [navigation, catalogueId],
+  );
+
+  const screenProps = deleteMode.isActive
+    ? {
+        title: strings.deleteMode.formatSelected(deleteMode.selectedKeys.size),
+        leading: (
+          <HeaderButton
+            icon="close"
+            label={strings.deleteMode.exit}
+            onPress={deleteMode.exit}
+          />
+        ),
+        actionCount: 2,
+        actions: (
+          <TextButton
+            color="onHeader"
+            label={
+              deleteMode.isAllSelected
+                ? strings.deleteMode.selectNone
+                : strings.deleteMode.selectAll
+            }
+            onPress={deleteMode.toggleAll}
+          />
+        ),
+        footer: (
+          <DeleteToolbar
+            selectedCount={deleteMode.selectedKeys.size}
+            onRemove={deleteMode.removeSelected}
+          />
+        ),
+      }
+    : {
+        title: catalogue.name,
+        subtitle: catalogue.sourceLabel,
+        actions: (
+          <HeaderButton
+            icon="dots-horizontal-circle-outline"
+            label={strings.catalogue.more}
+            onPress={showActionsSheet}
+          />
+        ),
+        footer: (
+          <CatalogueToolbar
+            canDelete={entries.length > 0}
+            onColumns={() => navigation.navigate('Columns', { catalogueId })}
+            onRescan={scanActions.rescan}
+            onDelete={deleteMode.enter}
+            onExport={() => navigation.navigate('Export', { catalogueId })}
+          />
+        ),
+      };
+
+  return (
+    <Screen {...screenProps}>
+      <CatalogueControls
+        {...{ catalogue, content, entries, scanActions }}
+        onSort={changeSort}
+        onViewModeChange={viewMode => updateCatalogue({ viewMode })}
+      />
+      {entries.length === 0 ? (
+        <NoRowsState
+          catalogue={catalogue}
+          content={content}
+          scanActions={scanActions}
+        />
+      ) : (
+        <EntryList
+          catalogue={catalogue}
+          entries={entries}
+          edits={content.edits}
+          thumbnailGroupId={thumbnailGroupId}
+          selectedKeys={deleteMode.selectedKeys}
+          onPressEntry={
+            deleteMode.isActive ? deleteMode.toggleEntry : openEntry
+          }
+          onSort={changeSort}
+        />
+      )}
+    </Screen>
+  );
+}

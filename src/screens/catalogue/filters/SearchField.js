@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { useApp } from '../../../common/AppContext';
+import { useCatalogueView } from '../../../common/CatalogueViewContext';
+import { IconButton } from '../../../common/components/Button';
+import { Icon } from '../../../common/components/Icon';
+import {
+  createStylesHook,
+  MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  NO_OUTLINE,
+  radius,
+  spacing,
+  typography,
+  useColors,
+} from '../../../common/theme';
+
+export function SearchField() {
+  const styles = useStyles();
+  const colors = useColors();
+  const { strings } = useApp();
+  const searchText = useCatalogueView(view => view.filter.searchText);
+  const updateFilter = useCatalogueView(view => view.updateFilter);
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.field, isFocused && styles.focusedField]}>
+      <Icon name="magnify" color="secondaryText" />
+      <TextInput
+        role="searchbox"
+        aria-label={strings.filters.search}
+        placeholder={strings.filters.searchPlaceholder}
+        placeholderTextColor={colors.secondaryText}
+        value={searchText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.input}
+        onChangeText={text => updateFilter({ searchText: text })}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+      />
+      {searchText !== '' && (
+        <IconButton
+          icon="close-circle"
+          color="secondaryText"
+          label={strings.filters.clearSearch}
+          onPress={() => updateFilter({ searchText: '' })}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.surface,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  focusedField: { borderColor: colors.link },
+  input: {
+    ...typography.body,
+    ...NO_OUTLINE,
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    color: colors.text,
+  },
+}));

@@ -1,0 +1,52 @@
+import { getColumnWidth } from '../../../common/columnWidths';
+
+const NAME_WIDTH_SHARE = 0.5;
+const MAX_NAME_WIDTH = 300;
+const ROW_PADDING = 32;
+const HEADER_PADDING = 24;
+const LINE_HEIGHT = 20;
+
+/** Rows are re-rendered with other columns once per this many scrolled points. */
+export const SCROLL_STEP = 240;
+
+/** Positions `columns` after the sticky name column, which takes any width they leave over. */
+export function createTableLayout({
+  columns,
+  viewportWidth,
+  fontScale,
+  sizeUnit,
+}) {
+  let scrollingWidth = 0;
+  const cells = columns.map(column => {
+    const cell = {
+      column,
+      left: scrollingWidth,
+      width: Math.round(getColumnWidth(column, sizeUnit) * fontScale),
+    };
+    scrollingWidth += cell.width;
+    return cell;
+  });
+  const minNameWidth = Math.min(
+    Math.round(viewportWidth * NAME_WIDTH_SHARE),
+    MAX_NAME_WIDTH * fontScale,
+  );
+  const nameWidth = Math.max(minNameWidth, viewportWidth - scrollingWidth);
+  return {
+    cells,
+    nameWidth,
+    viewportWidth,
+    width: nameWidth + scrollingWidth,
+    rowHeight: Math.round(ROW_PADDING + LINE_HEIGHT * fontScale),
+    headerHeight: Math.round(HEADER_PADDING + LINE_HEIGHT * fontScale),
+  };
+}
+
+/** The cells in view, or within one step of it, while the scroll offset is in step `scrollStepIndex`. */
+export function getMountedCells(
+  { cells, nameWidth, viewportWidth },
+  scrollStepIndex,
+) {
+  const start = (scrollStepIndex - 1) * SCROLL_STEP;
+  const end = (scrollStepIndex + 2) * SCROLL_STEP + viewportWidth - nameWidth;
+  return cells.filter(({ left, width }) => left + width > start && left < end);
+}

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useApp, useCatalogue, useContent } from '../../common/AppContext';
+import { Button } from '../../common/components/Button';
+import { EmptyState } from '../../common/components/EmptyState';
+import { Screen } from '../../common/components/Screen';
+import { TaskScreen } from '../../common/components/TaskScreen';
+import { Caption } from '../../common/components/Text';
+import { useConfirmMediaAccess } from '../../common/hooks/useConfirmMediaAccess';
+import { useSourcePicker } from '../../common/hooks/useSourcePicker';
+import { layoutStyles } from '../../common/theme';
+import { verifyCopy } from '../../scan/verification';
+import { VerificationReport } from './VerificationReport';
+
+export function VerificationScreen({ route }) {
+  const { services, actions, strings } = useApp();
+  const text = strings.verification;
+  const catalogue = useCatalogue(route.params.catalogueId);
+  const content = useContent(route.params.catalogueId);
+  const confirmMediaAccess = useConfirmMediaAccess();
+  const { pickSource } = useSourcePicker();
+  // `request.source` is the picked directory, or null for the catalogue's own source.
+  const [request, setRequest] = useState(null);
+  const [verification, setVerification] = useState(null);
+
+  async function pickCopy() {
+    const source = await pickSource('directory');
+    if (source !== null) {
+      setRequest({ source });
+    }
+  }
+
+  async function performVerification(taskOptions) {
+    const { source } = request;
+    const result = await verifyCopy({
+      services,
+      catalogue,
+      content,
+      source,
+      confirmMediaAccess,
+      ...taskOptions,
+    });
+    if (source !== null) {
+      await actions.discardSource(source);
+    }
+    return result;
+  }
+
+  if (verification !== null) {
+    return (
+      <VerificationReport
+        catalogue={catalogue}
+        copyLabel={request.source?.label}
+        verification={verification}
+      />
+    );
+  }
+  if (request !== null) {
+    return (
+      <TaskScreen
+        text={text}
+        getPhaseTitle={phase => text.phases[phase]}
+        performTask={performVerification}
+        onFinish={setVerification}
+      />
+    );
+  }
+  return (
+    <Screen title={text.title} subtitle={catalogue.name}>
+      <EmptyState badgeIcon="check-bold" tone="success" {...text.introduction}>
+        <Button
+          icon="folder-search-outline"
+          label={text.pickCopy}
+          onPress={pickCopy}
+        />
+        <Button
+          variant="secondary"
+          icon="history"
+          label={text.checkOwnSource}
+          onPress={() => setRequest({ source: null })}
+        />
+        <Caption style={layoutStyles.centeredText}>
+          {text.ownSourceNote}
+        </Caption>
+      </EmptyState>
+    </Screen>
+  );
+}
