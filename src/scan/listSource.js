@@ -135,8 +135,15 @@ async function listPickedSource(options) {
     key => !previous.entriesByKey.has(key),
   );
 
+  // An unreachable file gets no new row if its row was dropped, or if a row of
+  // the same name may turn out to be its own once its size is known.
   const droppedUris = new Set(
     source.files.filter(file => file.isDropped).map(file => file.uri),
+  );
+  const formerNames = new Set(
+    previous.entries
+      .filter(({ key }) => formerKeys.has(key) && !renamedKeys.has(key))
+      .map(entry => entry.name),
   );
   const entries = [];
   const missingEntries = [];
@@ -147,8 +154,10 @@ async function listPickedSource(options) {
     const previousEntry = previous.entriesByKey.get(entry.key);
     const isReachable = entry.errorCode === null;
     if (previousEntry === undefined) {
-      const isStillGone = !isReachable && droppedUris.has(entry.key);
-      if (matchesKindFilter(entry, kindFilter) && !isStillGone) {
+      const isAccountedFor =
+        !isReachable &&
+        (droppedUris.has(entry.key) || formerNames.has(entry.name));
+      if (matchesKindFilter(entry, kindFilter) && !isAccountedFor) {
         entries.push(entry);
       }
       return;

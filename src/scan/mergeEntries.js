@@ -45,7 +45,7 @@ function reuseEntry(previousEntry, listedEntry, shouldCheckHashes) {
  * order. Missing entries stay, since only a completed scan drops them. Resolves to:
  * - `entries`, with at most `capacity` new ones appended.
  * - `reachableIndexes`: the indexes of the files that can be opened.
- * - `addedKeys`, `changedKeys`, and `excessEntries`, which did not fit.
+ * - `addedEntries`, `changedEntries`, and `excessEntries`, which did not fit.
  */
 export async function mergeEntries({
   previousEntries,
@@ -56,8 +56,8 @@ export async function mergeEntries({
   const unmergedByKey = await indexByKey(listing.entries);
   const entries = [];
   const reachableIndexes = [];
-  const addedKeys = [];
-  const changedKeys = [];
+  const addedEntries = [];
+  const changedEntries = [];
   const excessEntries = [];
 
   function mergeEntry(previousEntry, listedEntry) {
@@ -72,7 +72,7 @@ export async function mergeEntries({
     }
     // A directory's modification time follows its children, which are counted.
     if (!(previousEntry.isDirectory && listedEntry.isDirectory)) {
-      changedKeys.push(listedEntry.key);
+      changedEntries.push(listedEntry);
     }
     return listedEntry;
   }
@@ -96,13 +96,19 @@ export async function mergeEntries({
   });
 
   await forEachInTimeSlices([...unmergedByKey.values()], entry => {
-    if (addedKeys.length < capacity) {
-      addedKeys.push(entry.key);
+    if (addedEntries.length < capacity) {
+      addedEntries.push(entry);
       appendListedEntry(entry);
     } else {
       excessEntries.push(entry);
     }
   });
 
-  return { entries, reachableIndexes, addedKeys, changedKeys, excessEntries };
+  return {
+    entries,
+    reachableIndexes,
+    addedEntries,
+    changedEntries,
+    excessEntries,
+  };
 }

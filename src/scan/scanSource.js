@@ -33,9 +33,17 @@ function countMatches(items, predicate) {
   return items.reduce((count, item) => count + Number(predicate(item)), 0);
 }
 
+/** Removed rows are never counted, nor is the row that only marks a failed directory in a filtered list. */
+function createCountPredicate({ previous, kindFilter }) {
+  return entry =>
+    !previous.removedKeys.has(entry.key) &&
+    !(entry.isDirectory && hasWarning(entry) && kindFilter !== 'all');
+}
+
 /** Resolves to whether the missing entries may be dropped. Asks if they are more than half. */
-async function approveDrop({ previous, confirmDrop, signal }, missingEntries) {
-  const isCounted = entry => !previous.removedKeys.has(entry.key);
+async function approveDrop(options, missingEntries) {
+  const { previous, confirmDrop, signal } = options;
+  const isCounted = createCountPredicate(options);
   const missingCount = countMatches(missingEntries, isCounted);
   if (missingCount === 0) {
     return true;
@@ -51,8 +59,9 @@ function createResult(fields) {
   return {
     isApplied: true,
     isDropDeclined: false,
-    addedKeys: [],
-    changedKeys: [],
+    addedCount: 0,
+    changedCount: 0,
+    missingPaths: [],
     droppedEntries: [],
     unfinishedPaths: [],
     ...fields,
@@ -95,15 +104,15 @@ async function runScan(options, progress) {
   }
 
   const missingEntries = isDropApproved ? listing.missingEntries : [];
-  const { entries, reachableIndexes, addedKeys, changedKeys, excessEntries } =
-    await mergeEntries({
-      previousEntries: previous.entries,
-      listing,
-      capacity:
-        options.entryLimit - previous.entries.length + missingEntries.length,
-      shouldCheckHashes:
-        options.includeHashes && (mode === 'rescan' || mode === 'reconnect'),
-    });
+  const merged = await mergeEntries({
+    previousEntries: previous.entries,
+    listing,
+    capacity:
+      options.entryLimit - previous.entries.length + missingEntries.length,
+    shouldCheckHashes:
+      options.includeHashes && (mode === 'rescan' || mode === 'reconnect'),
+  });
+  const { entries, reachableIndexes, excessEntries } = merged;
   await options.onListed({
     entries: [...entries],
     renamedKeys: listing.renamedKeys,
@@ -138,12 +147,16 @@ async function runScan(options, progress) {
     ...listing.unfinishedPaths,
     ...excessEntries.map(entry => getParentPath(entry.relativePath)),
   ]);
+  const isCounted = createCountPredicate(options);
   return createResult({
     ...getOutcome(listing.isInaccessible, partialReason),
     entries: entries.filter(entry => !droppedSet.has(entry)),
     isDropDeclined,
-    addedKeys,
-    changedKeys,
+    addedCount: countMatches(merged.addedEntries, isCounted),
+    changedCount: countMatches(merged.changedEntries, isCounted),
+    missingPaths: droppedEntries
+      .filter(isCounted)
+      .map(entry => entry.relativePath),
     droppedEntries,
     unfinishedPaths: partialReason === 'limit' ? [...unfinishedPaths] : [],
   });
@@ -162,9 +175,9 @@ async function runScan(options, progress) {
  * - `needsThumbnail(entry)` selects the entries for `storeThumbnail(entry)`.
  *
  * Resolves, also after an abort or the loss of the source, to `{ status,
- * partialReason, entries, warningCount, addedKeys, changedKeys, droppedEntries,
- * unfinishedPaths, isDropDeclined, isApplied }`. `isApplied` is false if a
- * reconnection was abandoned. Rejects only with the error of a callback.
+ * partialReason, entries, warningCount, addedCount, changedCount, missingPaths,
+ * droppedEntries, unfinishedPaths, isDropDeclined, isApplied }`. `isApplied` is
+ * false if a reconnection was abandoned. Rejects only with a callback's error.
  */
 export async function scanSource(scanOptions) {
   const options = { ...scanOptions };

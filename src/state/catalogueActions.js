@@ -104,8 +104,11 @@ export function createCatalogueActions(context) {
     await completeDeletion(context, deletion);
   }
 
-  function discardSource(source) {
-    return tryReleaseUnusedAccess(context, getSourceUris(source));
+  /** Releases a pick that never became a list. `replacement` is the pick that the user made instead. */
+  function discardSource(source, { replacement } = {}) {
+    const keptUris = new Set(replacement ? getSourceUris(replacement) : []);
+    const uris = getSourceUris(source).filter(uri => !keptUris.has(uri));
+    return tryReleaseUnusedAccess(context, uris);
   }
 
   async function checkSourceAccess(id) {

@@ -1,4 +1,5 @@
 import uuid from 'react-native-uuid';
+import { isValidName, MAX_NAME_LENGTH } from '../catalogue/catalogueName';
 import {
   createPresetLayout,
   setColumnsVisible,
@@ -6,16 +7,8 @@ import {
 import { getGroupColumnKeys } from '../catalogue/columns';
 import { computeTotals } from './totals';
 
-export const MAX_NAME_LENGTH = 80;
-
-/** Surrounding spaces do not count, and an emoji is one character. */
-export function isValidCatalogueName(name) {
-  const { length } = [...name.trim()];
-  return length >= 1 && length <= MAX_NAME_LENGTH;
-}
-
 function parseName(name) {
-  if (!isValidCatalogueName(name)) {
+  if (!isValidName(name)) {
     throw new RangeError(
       `name must have 1 to ${MAX_NAME_LENGTH} characters, got ${JSON.stringify(name)}`,
     );

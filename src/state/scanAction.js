@@ -63,21 +63,18 @@ function createResultPatch(catalogue, result) {
   };
 }
 
-/** Removed rows are never counted. */
-function createSummary(catalogue, { removedKeys }, result) {
-  const isCounted = key => !removedKeys.has(key);
-  const missingPaths = result.droppedEntries
-    .filter(entry => isCounted(entry.key))
-    .map(entry => entry.relativePath);
+function createSummary(catalogue, result) {
+  const { status, partialReason, warningCount, hashConflictCount } = catalogue;
+  const { addedCount, changedCount, missingPaths } = result;
   return {
-    status: catalogue.status,
-    partialReason: catalogue.partialReason,
-    addedCount: result.addedKeys.filter(isCounted).length,
-    changedCount: result.changedKeys.filter(isCounted).length,
+    status,
+    partialReason,
+    addedCount,
+    changedCount,
     missingCount: missingPaths.length,
     missingPaths,
-    warningCount: catalogue.warningCount,
-    hashConflictCount: catalogue.hashConflictCount,
+    warningCount,
+    hashConflictCount,
     isDropDeclined: result.isDropDeclined,
     isApplied: result.isApplied,
   };
@@ -144,7 +141,7 @@ export function createScanAction(context, openCatalogue) {
       const { entriesByKey } = content;
       await removeStaleThumbnails(services, id, previous.entries, entriesByKey);
     }
-    return createSummary(repository.getCatalogue(id), content, result);
+    return createSummary(repository.getCatalogue(id), result);
   }
 
   async function runScan(id, options) {
