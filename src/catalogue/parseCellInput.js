@@ -114,7 +114,10 @@ function getDecimalCount(column) {
 }
 
 function parseNumber(text, column, region) {
-  const result = readNumber(text, column, region);
+  const result = readNumber(text, column, {
+    decimalSeparator: normalizeInput(region.decimalSeparator),
+    groupingSeparator: normalizeInput(region.groupingSeparator),
+  });
   if (result.errorCode) {
     return result;
   }

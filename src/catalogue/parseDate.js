@@ -139,9 +139,10 @@ export function parseDate(text, { dateFormat, isWallClock }) {
     return { value: isoText };
   }
   const instant = moment(isoText);
-  const isInDaylightSavingGap =
-    timeText !== '' &&
+  // moment moves a local time that the clocks skipped forward without failing.
+  const comparedFormat = timeText === '' ? 'YYYYMMDD' : 'YYYYMMDDHHmm';
+  const isSkippedTime =
     offset === '' &&
-    (instant.hour() !== hour || instant.minute() !== minute);
-  return isInDaylightSavingGap ? INVALID_DATE : { value: instant.valueOf() };
+    instant.format(comparedFormat) !== wallClock.format(comparedFormat);
+  return isSkippedTime ? INVALID_DATE : { value: instant.valueOf() };
 }

@@ -4,11 +4,12 @@ import {
   VERIFICATION_STATUSES,
   VerificationReason,
 } from '../catalogue/verificationReasons';
+import { forEachConcurrently } from '../runtime/concurrency';
 import { ErrorCode } from '../runtime/errors';
-import { forEachInTimeSlices } from './iteration';
 import { isInsideAny, listEntries } from './listEntries';
 import { listPickedFiles } from './listPickedFiles';
 import { createProgress } from './progress';
+import { FILE_SYSTEM_CONCURRENCY } from './sourceAccess';
 import { hashFiles } from './verificationHashing';
 
 export { VERIFICATION_STATUSES, VerificationReason };
@@ -18,10 +19,6 @@ const REASONS_BY_STOP_REASON = {
   limit: VerificationReason.LIMIT_REACHED,
   sourceLost: VerificationReason.COPY_UNREADABLE,
 };
-
-/** Android names one document differently under each picked directory, in the `tree` segment of its URI. */
-const getFileIdentity = uri =>
-  uri.replace(/^(content:\/\/[^/]+)\/tree\/[^/]+(?=\/document\/)/, '$1');
 
 function isPartial({ status, partialReason }) {
   return status === 'error' ? Boolean(partialReason) : status !== 'ready';
@@ -60,20 +57,32 @@ async function listCopy({
   };
 }
 
-async function isOwnSourceOf({ catalogue, content, source }, copyEntries) {
+/** On a phone one file has a different URI under each pick, and `getFileIdentity` tells them equal. */
+async function findFileIdentities(fileSystem, entries) {
+  const identities = [];
+  await forEachConcurrently(
+    entries.filter(entry => !entry.isDirectory),
+    { concurrency: FILE_SYSTEM_CONCURRENCY },
+    async ({ uri }) => {
+      // A file whose access has lapsed has no identity, and cannot be hashed either.
+      const identity = await fileSystem.getFileIdentity?.(uri).catch(() => uri);
+      identities.push(identity ?? uri);
+    },
+  );
+  return identities;
+}
+
+async function isOwnSourceOf(options, copyEntries) {
+  const { services, catalogue, content, source } = options;
   if (source === null || source.uri === catalogue.sourceUri) {
     return true;
   }
-  const identities = new Set();
-  let hasSharedFile = false;
-  await forEachInTimeSlices(content.entries, entry =>
-    identities.add(getFileIdentity(entry.uri)),
+  const { fileSystem } = services;
+  const listIdentities = new Set(
+    await findFileIdentities(fileSystem, content.entries),
   );
-  await forEachInTimeSlices(copyEntries, entry => {
-    hasSharedFile ||=
-      !entry.isDirectory && identities.has(getFileIdentity(entry.uri));
-  });
-  return hasSharedFile;
+  const copyIdentities = await findFileIdentities(fileSystem, copyEntries);
+  return copyIdentities.some(identity => listIdentities.has(identity));
 }
 
 /** Returns a function that gives `reason` for an entry below a directory that `entries` could not list, and otherwise `fallbackReason`. */

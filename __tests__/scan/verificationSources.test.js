@@ -1,0 +1,119 @@
+import { verifyCopy } from '../../src/scan/verification';
+import {
+  createDirectorySource,
+  createFilesSource,
+} from '../../test/fakes/fakeServices';
+import {
+  COPY_SOURCE,
+  describeResults,
+  recordHashedPaths,
+  scanWithCopy,
+} from '../../test/verificationFixtures';
+
+const describeCheck = async (list, source) =>
+  describeResults(await verifyCopy({ ...list, source }));
+
+describe.each([
+  ['null', null],
+  ['the same directory, picked', createDirectorySource('Source')],
+])("against the list's own source, given as %s", (_, source) => {
+  test('stored hashes reveal damage that kept the size and date', async () => {
+    const list = await scanWithCopy({ a: 'alpha', b: 'bravo' });
+    list.disk.writeFile('Source/b', 'brAvo');
+    expect(await describeCheck(list, source)).toEqual([
+      'a: identical',
+      'b: changed (contentDiffers)',
+    ]);
+  });
+
+  test('a file is never compared with itself', async () => {
+    const list = await scanWithCopy({ a: 'alpha' }, { includeHashes: false });
+    const getHashedPaths = recordHashedPaths(list);
+    const report = await verifyCopy({ ...list, source });
+    expect(describeResults(report)).toEqual(['a: unchecked (noStoredHash)']);
+    expect(report).toMatchObject({ isOwnSource: true, isSuccessful: false });
+    expect(getHashedPaths()).toEqual([]);
+  });
+
+  test('a change of size and a deletion need no stored hash', async () => {
+    const list = await scanWithCopy(
+      { a: 'alpha', b: 'bravo' },
+      { includeHashes: false },
+    );
+    list.disk.writeFile('Source/a', 'al');
+    list.disk.removePath('Source/b');
+    expect(await describeCheck(list, source)).toEqual([
+      'a: changed (sizeDiffers)',
+      'b: missing',
+    ]);
+  });
+});
+
+test('a directory that contains the source does not count as a copy', async () => {
+  const list = await scanWithCopy(
+    { 'Docs/a': 'alpha' },
+    { source: createDirectorySource('Source/Docs'), includeHashes: false },
+  );
+  expect(await describeCheck(list, createDirectorySource('Source'))).toEqual([
+    'a: unchecked (noStoredHash)',
+    'Docs/a: unchecked (undecided)',
+  ]);
+});
+
+describe('a list of picked files', () => {
+  const FILES = { 'One/a.txt': 'first', 'Two/a.txt': 'other' };
+  const PICKED_SOURCE = createFilesSource([
+    'Source/One/a.txt',
+    'Source/Two/a.txt',
+  ]);
+  const scanPickedFiles = options =>
+    scanWithCopy(FILES, { source: PICKED_SOURCE, ...options });
+
+  test('each file of a shared name is checked against itself', async () => {
+    const list = await scanPickedFiles();
+    list.disk.writeFile('Source/One/a.txt', 'other');
+    expect(await describeCheck(list, null)).toEqual([
+      'a.txt: changed (contentDiffers)',
+      'a.txt: identical',
+    ]);
+  });
+
+  test('a deleted file is missing, and one whose access lapsed is unchecked', async () => {
+    const list = await scanPickedFiles();
+    list.disk.removePath('Source/One');
+    list.disk.failPath('Source/Two');
+    expect(await describeCheck(list, null)).toEqual([
+      'a.txt: missing',
+      'a.txt: unchecked (copyUnreadable)',
+    ]);
+  });
+
+  test('in a directory, files of a shared name are told apart by content', async () => {
+    const list = await scanPickedFiles({ includeHashes: false });
+    list.disk.writeFiles({ 'Copy/a.txt': 'other', 'Copy/a (1).txt': 'first' });
+    expect(await describeCheck(list, COPY_SOURCE)).toEqual([
+      'a.txt: moved',
+      'a.txt: identical',
+    ]);
+  });
+
+  test('the directory that holds the files is their own source', async () => {
+    const list = await scanPickedFiles({ includeHashes: false });
+    const source = createDirectorySource('Source/One');
+    expect(await verifyCopy({ ...list, source })).toMatchObject({
+      isOwnSource: true,
+      counts: { identical: 0 },
+    });
+  });
+
+  test('a file is recognised under another URI by its identity', async () => {
+    const list = await scanPickedFiles({ includeHashes: false });
+    list.services.fileSystem.getFileIdentity = async uri =>
+      uri.replace('Copy', 'Source');
+    const source = createDirectorySource('Copy/One');
+    expect(await verifyCopy({ ...list, source })).toMatchObject({
+      isOwnSource: true,
+      counts: { identical: 0 },
+    });
+  });
+});

@@ -1,0 +1,48 @@
+import { createEntry } from '../src/catalogue/entry';
+
+const createRegion = (
+  decimalSeparator,
+  groupingSeparator,
+  uses24HourClock,
+) => ({
+  decimalSeparator,
+  groupingSeparator,
+  uses24HourClock,
+});
+
+export const REGIONS = {
+  us: createRegion('.', ',', false),
+  uk: createRegion('.', ',', true),
+  germany: createRegion(',', '.', true),
+  france: createRegion(',', '\u202f', true),
+  switzerland: createRegion('.', '\u2019', true),
+  egypt: createRegion('\u066b', '\u066c', false),
+};
+
+export const PROPERTY_OPTIONS = { seed: 1, numRuns: 500 };
+
+/** Returns a scanned entry with `fields`. A `path` that ends with "/" is a directory. */
+export function createRow(path, fields) {
+  const relativePath = path.replace(/\/$/, '');
+  const stat = {
+    uri: `test://${relativePath}`,
+    name: relativePath.split('/').pop(),
+    type: path.endsWith('/') ? 'directory' : 'file',
+    mimeType: null,
+    sizeBytes: 100,
+    modifiedAt: null,
+    createdAt: null,
+  };
+  return { ...createEntry(stat, relativePath), readStatus: 'read', ...fields };
+}
+
+/** `rows` holds entries or paths, and `edits` is an object by entry key. */
+export function createRowContent(rows, { edits = {}, removedKeys = [] } = {}) {
+  return {
+    entries: rows.map(row => (typeof row === 'string' ? createRow(row) : row)),
+    edits: new Map(Object.entries(edits)),
+    removedKeys: new Set(removedKeys),
+  };
+}
+
+export const getPaths = entries => entries.map(entry => entry.relativePath);
