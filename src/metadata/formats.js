@@ -13,9 +13,14 @@ const SIGNATURES = [
   ['bmp', /^BM[^]{12}[\x0c\x10\x28\x34\x38\x40\x6c\x7c]\0\0\0/],
   // TIFF, BigTIFF (+), and the variants of Olympus (RO, RS, OR) and Panasonic (U).
   ['tiff', /^(II([*+U]\0|R[OS])|MM(\0[*+]|OR))/],
+  ['psd', /^8BPS\0[\x01\x02]/],
   ['raf', /^FUJIFILMCCD-RAW/],
   ['cr3', /^[^]{4}ftypcrx /],
-  ['zip', /^PK\x03\x04/],
+  // By the first entry's name, which spares other archives a read of their directory.
+  [
+    'office',
+    /^PK\x03\x04[^]{26}(mimetype|\[Content_Types|_rels|docProps|word\/|xl\/|ppt\/)/,
+  ],
   ['media', /^(ID3|fLaC|OggS|\x1aE\xdf\xa3|(RIFF|RF64)[^]{4}(WAVE|AVI ))/],
   ['media', /^(FORM[^]{4}AIF[FC]|[^]{4}ftyp|\0[^]{3}(moov|mdat|wide|free))/],
   // An MPEG audio or ADTS frame. 0xfffe is left out: it starts UTF-16 text.
@@ -37,8 +42,8 @@ function listBrands(bytes, text) {
 
 /**
  * Returns the format of a file from its leading bytes, or null if no reader
- * handles it. `name` matters only when no signature above matches, since some
- * formats allow junk before theirs.
+ * handles it. `name` matters only when no signature matches, as in an MP3 or
+ * PDF that starts with junk.
  */
 export function detectFormat(bytes, name) {
   const text = decodeLatin1(bytes);
@@ -55,6 +60,9 @@ export function detectFormat(bytes, name) {
   }
   if (kind === 'image') {
     return 'otherImage';
+  }
+  if (kind === 'document' && text.startsWith('PK')) {
+    return 'office';
   }
   return kind === 'pdf' && text.includes('%PDF-') ? 'pdf' : null;
 }

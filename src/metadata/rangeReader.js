@@ -1,7 +1,7 @@
 import { createError, ErrorCode, throwIfAborted } from '../runtime/errors';
 import { createTimeSlicer } from '../runtime/timeSlicer';
 import { concatenateBytes } from './bytes';
-import { MAX_PARSE_MS, MAX_READ_BYTES, MAX_READ_COUNT } from './limits';
+import { MAX_READ_BYTES, MAX_READ_COUNT, MAX_TIME_SLICE_COUNT } from './limits';
 
 // On a phone, decoding 16 KB costs about as much as the call that reads it.
 const MIN_READ_BYTES = 16 * 1024;
@@ -25,7 +25,7 @@ export function createRangeReader({ fileSystem, uri, sizeBytes, signal }) {
   let readCount = 0;
   let readByteCount = 0;
   let readAheadBytes = MIN_READ_BYTES;
-  let deadline = Date.now() + MAX_PARSE_MS;
+  let timeSliceCount = 0;
   let timeSlicer = createTimeSlicer(signal);
   let fileSystemError = null;
 
@@ -65,7 +65,6 @@ export function createRangeReader({ fileSystem, uri, sizeBytes, signal }) {
     checkLimit('readByteCount', readByteCount + end - start, MAX_READ_BYTES);
     readCount++;
     readByteCount += end - start;
-    const startedAt = Date.now();
     try {
       const bytes = await fileSystem.readRange(uri, start, end - start);
       const segment = { start, end, bytes };
@@ -75,7 +74,6 @@ export function createRangeReader({ fileSystem, uri, sizeBytes, signal }) {
       fileSystemError = error;
       throw error;
     } finally {
-      deadline += Date.now() - startedAt;
       timeSlicer = createTimeSlicer(signal);
     }
   }
@@ -101,8 +99,7 @@ export function createRangeReader({ fileSystem, uri, sizeBytes, signal }) {
       );
     }
     if (timeSlicer.isExpired()) {
-      const parseMs = Date.now() - deadline + MAX_PARSE_MS;
-      checkLimit('parseMs', parseMs, MAX_PARSE_MS);
+      checkLimit('timeSliceCount', ++timeSliceCount, MAX_TIME_SLICE_COUNT);
       await timeSlicer.yieldControl();
     }
     const end = Math.min(offset + length, sizeBytes);

@@ -10,7 +10,7 @@ function loadReader(format) {
       return require('./media/readMediaMetadata').readMediaMetadata;
     case 'pdf':
       return require('./pdf/readPdfMetadata').readPdfMetadata;
-    case 'zip':
+    case 'office':
       return require('./office/readOfficeMetadata').readOfficeMetadata;
     default:
       return require('./image/readImageMetadata').readImageMetadata;

@@ -1,4 +1,4 @@
-import { decodeUtf8 } from './bytes';
+import { decodeUtf16, decodeUtf8 } from './bytes';
 import { listChildElements, parseXml } from './xml';
 
 // Prefixes in a file are arbitrary, so properties are named by these.
@@ -12,6 +12,25 @@ const PREFIXES_BY_NAMESPACE = new Map([
   ['http://ns.adobe.com/photoshop/1.0/', 'photoshop'],
   ['http://ns.adobe.com/pdf/1.3/', 'pdf'],
 ]);
+
+// Photoshop's edit records, which can run to megabytes.
+const BULKY_ELEMENT_NAMES = ['photoshop:DocumentAncestors', 'xmpMM:History'];
+
+function removeElement(text, name) {
+  const endTag = `</${name}>`;
+  const start = text.indexOf(`<${name}>`);
+  const end = start === -1 ? -1 : text.indexOf(endTag, start);
+  return end === -1
+    ? text
+    : text.slice(0, start) + text.slice(end + endTag.length);
+}
+
+/** Writers surround the root element with padding, NULs or leftovers of an older packet. */
+function extractRootElement(text) {
+  const match = /<([\w-]+:(?:xmpmeta|xapmeta|RDF))[\s>]/.exec(text);
+  const endTag = `</${match[1]}>`;
+  return text.slice(match.index, text.indexOf(endTag) + endTag.length);
+}
 
 function readPropertyValue(element) {
   const children = listChildElements(element);
@@ -52,12 +71,10 @@ function readStructure(element) {
  * Language alternatives give the default language.
  */
 export function parseXmp(bytes) {
-  const text = decodeUtf8(bytes);
-  // Writers surround the root element with padding, NULs or a binary trailer.
-  const rootMatch = /<([\w-]+:(?:xmpmeta|xapmeta|RDF))[\s>]/.exec(text);
-  const endTag = `</${rootMatch[1]}>`;
+  const isUtf16 = bytes[0] === 0 || bytes[1] === 0;
+  const text = isUtf16 ? decodeUtf16(bytes, bytes[1] === 0) : decodeUtf8(bytes);
   const root = parseXml(
-    text.slice(rootMatch.index, text.lastIndexOf(endTag) + endTag.length),
+    BULKY_ELEMENT_NAMES.reduce(removeElement, extractRootElement(text)),
   ).documentElement;
   const rdfElement = [root, ...listChildElements(root)].find(
     element => element.localName === 'RDF',

@@ -1,5 +1,5 @@
 const DATE_TIME_PATTERN =
-  /^(\d{4})[:/.-](\d\d)[:/.-](\d\d)[ T:](\d\d):(\d\d)(?::(\d\d))?(?:\.\d+)?\s*(Z|[+-]\d\d:?\d\d)?/;
+  /^(\d{4})[:/.-](\d\d)[:/.-](\d\d)[ T:]+(\d\d):(\d\d)(?::(\d\d))?(?:\.\d+)?\s*(Z|[+-]\d\d:?\d\d)?/;
 const OFFSET_PATTERN = /^([+-](?:0\d|1[0-4])):?([0-5]\d)/;
 
 function formatOffset(text) {

@@ -69,7 +69,7 @@ function findMetadataItem({ items, references, primaryId }, isMatch) {
 /** Reads the primary image of a HEIC, HEIF or AVIF file. */
 export async function readHeif(reader, image) {
   const metaPayload = await readBlock(await findBox(reader, 'meta'));
-  const tables = parseItemTables(metaPayload, reader);
+  const tables = await parseItemTables(metaPayload, reader);
   const { primaryId, references, getProperties } = tables;
   // A grid has no codec properties of its own; its first tile stands for it.
   const tileId = references.find(

@@ -1,15 +1,31 @@
 import { createError, ErrorCode } from '../../runtime/errors';
-import { decodeLatin1 } from '../bytes';
+import { createDataView, decodeLatin1 } from '../bytes';
 import {
   concatenateReaders,
   createMemoryReader,
   createSliceReader,
 } from '../subReaders';
-import { createCursor, listBoxes } from './boxes';
+import { splitBoxes } from './boxes';
 
 const FULL_BOX_HEADER_BYTES = 4;
 const MAX_EXTENT_COUNT = 64;
 const ITEM_DATA_CONSTRUCTION_METHOD = 1;
+
+/** Reads big-endian unsigned fields in sequence. Reading past the end throws a RangeError. */
+function createCursor(bytes) {
+  const view = createDataView(bytes);
+  let offset = 0;
+  return {
+    readUint(byteCount) {
+      let value = 0;
+      for (let index = 0; index < byteCount; index++) {
+        value = value * 256 + view.getUint8(offset++);
+      }
+      return value;
+    },
+    getRemainingBytes: () => bytes.subarray(offset),
+  };
+}
 
 function openFullBox(payload) {
   const cursor = createCursor(payload);
@@ -17,10 +33,11 @@ function openFullBox(payload) {
 }
 
 /** iinf: `{ id, type, text }` per item, where `text` holds its name and content type. */
-function parseItems(payload) {
+async function parseItems(payload) {
   const box = openFullBox(payload);
   box.readUint(box.version === 0 ? 2 : 4);
-  return listBoxes(box.getRemainingBytes()).map(({ payload: entryPayload }) => {
+  const children = await splitBoxes(box.getRemainingBytes());
+  return children.map(({ payload: entryPayload }) => {
     const entry = openFullBox(entryPayload);
     const id = entry.readUint(entry.version > 2 ? 4 : 2);
     // Skips the protection index.
@@ -30,10 +47,11 @@ function parseItems(payload) {
 }
 
 /** iref: `{ type, fromId, toIds }` per reference. */
-function parseReferences(payload) {
+async function parseReferences(payload) {
   const box = openFullBox(payload);
   const idSize = box.version === 0 ? 2 : 4;
-  return listBoxes(box.getRemainingBytes()).map(({ type, payload: bytes }) => {
+  const children = await splitBoxes(box.getRemainingBytes());
+  return children.map(({ type, payload: bytes }) => {
     const { readUint } = createCursor(bytes);
     const fromId = readUint(idSize);
     const toIds = Array.from({ length: readUint(2) }, () => readUint(idSize));
@@ -42,9 +60,11 @@ function parseReferences(payload) {
 }
 
 /** iprp: the property boxes of each item id, in the order that they apply. */
-function parseProperties(payload) {
-  const boxes = listBoxes(payload);
-  const properties = listBoxes(boxes.find(box => box.type === 'ipco').payload);
+async function parseProperties(payload) {
+  const boxes = await splitBoxes(payload);
+  const properties = await splitBoxes(
+    boxes.find(box => box.type === 'ipco').payload,
+  );
   const propertiesById = new Map();
   for (const associationBox of boxes.filter(box => box.type === 'ipma')) {
     const { version, flags, readUint } = openFullBox(associationBox.payload);
@@ -95,15 +115,17 @@ function findLocation(payload, itemId) {
 }
 
 /** Parses the item tables in the payload of a HEIF `meta` box. */
-export function parseItemTables(metaPayload, fileReader) {
-  const boxes = listBoxes(metaPayload.subarray(FULL_BOX_HEADER_BYTES));
+export async function parseItemTables(metaPayload, fileReader) {
+  const boxes = await splitBoxes(metaPayload.subarray(FULL_BOX_HEADER_BYTES));
   const getPayload = type => boxes.find(box => box.type === type)?.payload;
   const primaryBox = openFullBox(getPayload('pitm'));
-  const propertiesById = parseProperties(getPayload('iprp'));
+  const propertiesById = await parseProperties(getPayload('iprp'));
   return {
     primaryId: primaryBox.readUint(primaryBox.version === 0 ? 2 : 4),
-    items: parseItems(getPayload('iinf')),
-    references: getPayload('iref') ? parseReferences(getPayload('iref')) : [],
+    items: await parseItems(getPayload('iinf')),
+    references: getPayload('iref')
+      ? await parseReferences(getPayload('iref'))
+      : [],
     getProperties: id => propertiesById.get(id) ?? [],
     createItemReader(id) {
       const { method, extents } = findLocation(getPayload('iloc'), id);

@@ -49,11 +49,15 @@ export async function readIccValues(reader) {
   const view = createDataView(table);
   for (let offset = 0; offset < table.length; offset += TABLE_ENTRY_BYTES) {
     if (decodeLatin1(table, offset, offset + 4) === 'desc') {
-      const bytes = await reader.readBytes(
-        view.getUint32(offset + 4),
-        Math.min(view.getUint32(offset + 8), MAX_DESCRIPTION_BYTES),
+      const length = Math.min(
+        view.getUint32(offset + 8),
+        MAX_DESCRIPTION_BYTES,
       );
-      return { colorProfile: decodeDescription(bytes).split('\0', 1)[0] };
+      const bytes = await reader.readBytes(view.getUint32(offset + 4), length);
+      const isComplete = bytes.length === length;
+      return isComplete
+        ? { colorProfile: decodeDescription(bytes).split('\0', 1)[0] }
+        : {};
     }
   }
   return {};

@@ -20,6 +20,8 @@ const ICC_SIGNATURE = 'ICC_PROFILE\0';
 const PHOTOSHOP_SIGNATURE = 'Photoshop 3.0\0';
 const SEGMENT_HEADER_BYTES = 4;
 const PEEK_BYTES = 40;
+// Bounds the search for the next marker in a file that is blank past its start.
+const MAX_SKIP_COUNT = 1024;
 
 /** Tells a marker with a length field from fill bytes, stray data and standalone markers. */
 function isSegmentStart(bytes) {
@@ -47,12 +49,17 @@ function readJfifDensity(payload, { values }) {
 export async function readJpeg(reader, image) {
   const iccChunks = [];
   const photoshopChunks = [];
+  let skipCount = 0;
   let offset = 2;
-  while (offset + SEGMENT_HEADER_BYTES <= reader.sizeBytes) {
+  while (
+    offset + SEGMENT_HEADER_BYTES <= reader.sizeBytes &&
+    skipCount < MAX_SKIP_COUNT
+  ) {
     const bytes = await reader.readBytes(offset, PEEK_BYTES);
     if (!isSegmentStart(bytes)) {
       const nextIndex = bytes.indexOf(0xff, 1);
       offset += nextIndex === -1 ? PEEK_BYTES : nextIndex;
+      skipCount++;
       continue;
     }
     const marker = bytes[1];

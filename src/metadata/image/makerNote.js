@@ -1,20 +1,24 @@
-import { decodeLatin1 } from '../bytes';
+import { decodeLatin1, decodeUntaggedText } from '../bytes';
 import { createSliceReader } from '../subReaders';
 import { readDirectory, readFirstDirectory } from './tiffDirectory';
 import { Tag } from './tiffTags';
 
 const SIGNATURE_BYTES = 16;
 const MAX_TEXT_BYTES = 128;
-const MAX_VALUE_GAP_BYTES = 4;
+const MAX_VALUE_GAP_BYTES = 16;
 
 async function readText(directory, tag) {
   const bytes = await directory
     ?.getValueReader(tag)
     ?.readBytes(0, MAX_TEXT_BYTES);
-  const text = bytes ? decodeLatin1(bytes).split('\0', 1)[0].trim() : '';
+  if (!bytes) {
+    return null;
+  }
+  const end = bytes.includes(0) ? bytes.indexOf(0) : bytes.length;
+  const text = decodeUntaggedText(bytes.subarray(0, end)).trim();
   // Cameras fill an unused field with zeros, dashes or "NO-LENS".
   const isUnused = /^([0-]*|N\/A|NO-LENS)$/.test(text);
-  return /^[ -~]+$/.test(text) && !isUnused ? text : null;
+  return /^[ -~\xa0-\uffff]+$/.test(text) && !isUnused ? text : null;
 }
 
 /**
@@ -58,7 +62,9 @@ async function readNikonNote({ tiff, offset }) {
     createSliceReader(tiff.reader, offset + 10),
   );
   return {
-    serialNumber: await readText(directory, 0x001d),
+    serialNumber:
+      (await readText(directory, 0x001d)) ??
+      (await readText(directory, 0x00a0))?.replace(/^NO= */, ''),
     isoSpeed: (await directory.readNumbers(0x0002))[1],
   };
 }
@@ -96,12 +102,24 @@ async function readPentaxNote({ tiff, offset, signature }) {
   return { serialNumber: await readText(directory, 0x0229) };
 }
 
+async function readRelativePentaxNote({ tiff, offset, signature }) {
+  const directory = await readDirectory(
+    {
+      reader: createSliceReader(tiff.reader, offset),
+      isLittleEndian: signature.startsWith('II', 8),
+    },
+    10,
+  );
+  return { serialNumber: await readText(directory, 0x0229) };
+}
+
 const NOTE_READERS = [
   ['Nikon\0\x02', readNikonNote],
   ['OLYMPUS\0', readOlympusNote],
   ['OM SYSTEM\0', readOlympusNote],
   ['Panasonic\0', readPanasonicNote],
   ['AOC\0', readPentaxNote],
+  ['PENTAX \0', readRelativePentaxNote],
 ];
 
 /** Reads the owner, serial numbers and lens that older cameras keep outside standard EXIF. */

@@ -3,7 +3,6 @@ import { imageSize } from 'image-size';
 const HEADER_BYTES = 16 * 1024;
 // image-size also knows formats with no real signature, which damaged files match by chance.
 const TRUSTED_TYPES = [
-  'psd',
   'svg',
   'ico',
   'icns',

@@ -39,9 +39,11 @@ const BLOCK_NAMES_BY_KEYWORD = new Map([
   ['Raw profile type 8bim', 'photoshop'],
 ]);
 
-/** The text is a name, a length and lines of hexadecimal digits. */
+/** The text is a line with a name, a line with a length, and lines of hexadecimal digits. */
 function decodeRawProfile(bytes) {
-  const digits = decodeLatin1(bytes).trim().split(/\s+/).slice(2).join('');
+  const digits = decodeLatin1(bytes)
+    .replace(/^\n?.*\n.*\n/, '')
+    .replace(/\s/g, '');
   const profile = new Uint8Array(digits.length >> 1);
   for (let index = 0; index < profile.length; index++) {
     profile[index] = parseInt(digits.slice(index * 2, index * 2 + 2), 16);
@@ -156,7 +158,7 @@ export async function readPng(reader, image) {
         offset = await findLastPixelChunk(reader, offset, type);
         continue;
       }
-    } else if (type in CHUNK_READERS) {
+    } else if (type in CHUNK_READERS && end <= reader.sizeBytes) {
       const start = offset + CHUNK_HEADER_BYTES;
       const chunk = createSliceReader(reader, start, length);
       await tryParse(() => CHUNK_READERS[type](chunk, image, type));

@@ -5,10 +5,11 @@ import { readExif, readExifDirectories } from './exif';
 import { readGif } from './gif';
 import { readHeif } from './heif';
 import { readIccValues } from './icc';
-import { findIptcResource, readIptcValues } from './iptc';
+import { readIptcValues } from './iptc';
 import { readJpeg } from './jpeg';
 import { readMakerNote } from './makerNote';
 import { readOtherImage } from './otherFormats';
+import { readPhotoshopResources, readPsd } from './photoshop';
 import { readPng } from './png';
 import { readFirstDirectory } from './tiffDirectory';
 import { readTiff } from './tiff';
@@ -30,46 +31,42 @@ const CONTAINER_READERS = {
   bmp: readBmp,
   tiff: readTiff,
   heif: readHeif,
+  psd: readPsd,
   cr3: readCanonRaw3,
   raf: readFujifilmRaw,
   otherImage: readOtherImage,
 };
 
+/** Resolves to the directories, cell values and rotation of an image's EXIF. */
+async function readExifBlock(image) {
+  const directories = image.exif
+    ? await readExifDirectories(await readFirstDirectory(image.exif))
+    : image.exifDirectories;
+  return directories && { ...directories, ...(await readExif(directories)) };
+}
+
 export async function readImageMetadata(rangeReader, metadata, { format }) {
   const image = { values: {} };
   await tryParse(() => CONTAINER_READERS[format](rangeReader, image));
-
-  const fillFromBlock = async (block, readValues) =>
-    fillBlanks(metadata, (await tryParse(() => readValues(block))) ?? {});
-  const directories = image.exif
-    ? await tryParse(async () =>
-        readExifDirectories(await readFirstDirectory(image.exif)),
-      )
-    : image.exifDirectories;
-  const exif = directories && (await tryParse(() => readExif(directories)));
-  const iptc =
-    image.iptc ??
-    (image.photoshop &&
-      (await tryParse(() => findIptcResource(image.photoshop))));
+  if (image.photoshop) {
+    await tryParse(() => readPhotoshopResources(image.photoshop, image));
+  }
+  const exif = await tryParse(() => readExifBlock(image));
 
   // In order of precedence.
   fillBlanks(metadata, exif?.values ?? {});
-  if (image.xmp) {
-    await fillFromBlock(image.xmp, readXmpValues);
+  for (const [block, readValues] of [
+    [image.xmp, readXmpValues],
+    [image.iptc, readIptcValues],
+    [exif?.exifDirectory, directory => readMakerNote(directory, metadata)],
+    [image.icc, readIccValues],
+  ]) {
+    if (block) {
+      fillBlanks(metadata, (await tryParse(() => readValues(block))) ?? {});
+    }
   }
-  if (iptc) {
-    await fillFromBlock(iptc, readIptcValues);
-  }
-  if (directories?.exifDirectory) {
-    await fillFromBlock(directories.exifDirectory, directory =>
-      readMakerNote(directory, metadata),
-    );
-  }
-  if (image.icc) {
-    await fillFromBlock(image.icc, readIccValues);
-  }
-  const { pixelWidth, pixelHeight } = image.values;
   if (image.isTransposed ?? exif?.isTransposed) {
+    const { pixelWidth, pixelHeight } = image.values;
     fillBlanks(metadata, { pixelWidth: pixelHeight, pixelHeight: pixelWidth });
   }
   fillBlanks(metadata, image.values);

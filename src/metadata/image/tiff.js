@@ -38,20 +38,28 @@ async function findMainDirectory(firstDirectory) {
     const directory = await tryParse(() =>
       readDirectory(firstDirectory.tiff, offset),
     );
-    if (directory && (await isFullResolution(directory))) {
+    if (directory?.isComplete && (await isFullResolution(directory))) {
       return directory;
     }
   }
   return null;
 }
 
-async function readImageValues(directory) {
-  const [cropWidth, cropHeight] = await directory.readNumbers(
-    Tag.DEFAULT_CROP_SIZE,
-  );
+/** DNG's size is its default crop, scaled where the sensor's pixels are not square. */
+async function readSize(directory) {
+  const [width, height] = directory.listTags().includes(Tag.DEFAULT_CROP_SIZE)
+    ? await directory.readNumbers(Tag.DEFAULT_CROP_SIZE)
+    : [
+        await directory.readNumber(Tag.IMAGE_WIDTH),
+        await directory.readNumber(Tag.IMAGE_LENGTH),
+      ];
   const [scaleX = 1, scaleY = 1] = await directory.readNumbers(
     Tag.DEFAULT_SCALE,
   );
+  return { pixelWidth: width * scaleX, pixelHeight: height * scaleY };
+}
+
+async function readImageValues(directory) {
   const interpretation = await directory.readNumber(
     Tag.PHOTOMETRIC_INTERPRETATION,
   );
@@ -60,10 +68,7 @@ async function readImageValues(directory) {
     (await directory.readNumber(Tag.SAMPLES_PER_PIXEL)) === 1;
   const extraSamples = await directory.readNumbers(Tag.EXTRA_SAMPLES);
   return {
-    pixelWidth:
-      (cropWidth ?? (await directory.readNumber(Tag.IMAGE_WIDTH))) * scaleX,
-    pixelHeight:
-      (cropHeight ?? (await directory.readNumber(Tag.IMAGE_LENGTH))) * scaleY,
+    ...(await readSize(directory)),
     colorSpace: isMonochromeRaw
       ? 'Gray'
       : COLOR_SPACES_BY_INTERPRETATION[interpretation],
@@ -122,5 +127,9 @@ export async function readTiff(reader, image) {
   } else {
     const mainDirectory = await findMainDirectory(directory);
     image.values = mainDirectory ? await readImageValues(mainDirectory) : {};
+    if (/^(IIR|MMO)/.test(header)) {
+      // ORF labels its colour sensor data as greyscale.
+      Object.assign(image.values, RAW_VALUES);
+    }
   }
 }

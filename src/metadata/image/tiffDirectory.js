@@ -1,5 +1,5 @@
 import { createError, ErrorCode } from '../../runtime/errors';
-import { createDataView } from '../bytes';
+import { createDataView, decodeLatin1 } from '../bytes';
 import { createSliceReader } from '../subReaders';
 
 // Indexed by field type. 16 to 18 are BigTIFF's, and 129 is EXIF 3's UTF-8.
@@ -9,6 +9,7 @@ const TYPE_SIZES = {
   13: 4, 16: 8, 17: 8, 18: 8, 129: 1,
 };
 const RATIONAL_TYPE = 5;
+const EXIF_PREFIX = 'Exif\0\0';
 const BIG_TIFF_VERSION = 43;
 const MAX_FIELD_COUNT = 1024;
 const MAX_NUMBER_COUNT = 16;
@@ -49,9 +50,12 @@ export async function readDirectory(tiff, offset) {
     ),
   );
   const positionsByTag = new Map();
-  for (let end = view.byteLength; end >= fieldSize;) {
-    end -= (end % fieldSize) + fieldSize;
-    positionsByTag.set(view.getUint16(end, isLittleEndian), end);
+  for (
+    let position = 0;
+    position + fieldSize <= view.byteLength;
+    position += fieldSize
+  ) {
+    positionsByTag.set(view.getUint16(position, isLittleEndian), position);
   }
 
   /** Returns where a field's value is, or null if it is absent or out of bounds. */
@@ -112,6 +116,7 @@ export async function readDirectory(tiff, offset) {
   return {
     tiff,
     end: start + view.byteLength,
+    isComplete: view.byteLength === fieldCount * fieldSize,
     listTags: () => [...positionsByTag.keys()],
     getField,
     getValueReader,
@@ -122,13 +127,17 @@ export async function readDirectory(tiff, offset) {
 }
 
 /** Reads the first directory of a TIFF file or an EXIF block. */
-export async function readFirstDirectory(reader) {
+export async function readFirstDirectory(blockReader) {
+  // Some writers keep JPEG's prefix in other containers.
+  const prefix = decodeLatin1(
+    await blockReader.readBytes(0, EXIF_PREFIX.length),
+  );
+  const reader =
+    prefix === EXIF_PREFIX
+      ? createSliceReader(blockReader, EXIF_PREFIX.length)
+      : blockReader;
   const view = createDataView(await reader.readBytes(0, 16));
   const byteOrder = view.getUint16(0);
-  if (byteOrder === 0x4578) {
-    // Some writers keep JPEG's "Exif\0\0" prefix in other containers.
-    return readFirstDirectory(createSliceReader(reader, 6));
-  }
   if (byteOrder !== 0x4949 && byteOrder !== 0x4d4d) {
     throw createError(
       ErrorCode.DATA_CORRUPT,

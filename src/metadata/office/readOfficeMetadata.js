@@ -1,4 +1,4 @@
-import { decodeUtf16, decodeUtf8 } from '../bytes';
+import { decodeLatin1, decodeUtf16, decodeUtf8 } from '../bytes';
 import { fillBlanks, tryParse } from '../values';
 import { listChildElements, parseXml } from '../xml';
 import { openZip } from './zipDirectory';
@@ -82,12 +82,24 @@ async function readOpenDocumentProperties(zip, metadata) {
   });
 }
 
+/** An ODF presentation records no slide count, so its slides are counted. */
+async function countOpenDocumentSlides(zip) {
+  const mimeType = decodeLatin1(await zip.readEntry('mimetype'));
+  if (!mimeType.includes('presentation')) {
+    return null;
+  }
+  const content = decodeUtf8(await zip.readEntry('content.xml'));
+  const isComplete = content.includes('</office:presentation>');
+  return isComplete ? content.match(/<draw:page[\s>/]/g)?.length : null;
+}
+
 /** Reads the properties of an Office Open XML or OpenDocument file. Other archives give none. */
 export async function readOfficeMetadata(rangeReader, metadata) {
   const zip = await openZip(rangeReader);
   if (zip.names.includes(CONTENT_TYPES_NAME)) {
     await readOpenXmlProperties(zip, metadata);
   } else if (zip.names.includes(ODF_META_NAME)) {
-    await readOpenDocumentProperties(zip, metadata);
+    await tryParse(() => readOpenDocumentProperties(zip, metadata));
+    fillBlanks(metadata, { pageCount: await countOpenDocumentSlides(zip) });
   }
 }
