@@ -14,6 +14,7 @@ export function applyDisplayConditions({ device, colorScheme }) {
 
 /**
  * Simulates the system's text size. Call it once, before the first render.
+ * Chromium honours `text-size-adjust` only when it emulates a mobile device.
  * react-native-web always reports a `fontScale` of 1, so `Dimensions.get` is stubbed.
  */
 export function simulateFontScale(fontScale) {

@@ -6,7 +6,10 @@ const path = require('node:path');
 const getSheet = page => page.locator('dialog.sheet');
 
 function tapSheetButton(page, name) {
-  return getSheet(page).getByRole('button', { name, exact: true }).tap();
+  return getSheet(page)
+    .getByRole('button')
+    .getByText(name, { exact: true })
+    .tap();
 }
 
 function selectSheetItem(page, name) {

@@ -34,12 +34,11 @@ const formatItemCount = count =>
   `${count.toLocaleString()} ${count === 1 ? 'item' : 'items'}`;
 
 function DirectoryRow({ volume, path, onOpen }) {
-  const name = getBaseName(path);
   return (
-    <button className="sheet-row" aria-label={name} onClick={onOpen}>
+    <button className="sheet-row" onClick={onOpen}>
       <RowContent
         iconName="folder"
-        label={name}
+        label={getBaseName(path)}
         detail={formatItemCount(volume.getChildPaths(path).length)}
       />
     </button>

@@ -10,7 +10,7 @@ export function RowContent({ iconName, label, detail }) {
         aria-hidden
       />
       <span className="sheet-row-text">
-        {label}
+        <span>{label}</span>
         {detail && <small>{detail}</small>}
       </span>
     </>

@@ -12,11 +12,6 @@ const COLOR_SCHEME_OPTIONS = [
   ['light', 'Light'],
   ['dark', 'Dark'],
 ];
-const FONT_SCALE_OPTIONS = [
-  [1, 'Normal text'],
-  [1.5, '150%'],
-  [2, '200%'],
-];
 const PHOTO_STATUS_OPTIONS = [
   ['granted', 'Allowed'],
   ['limited', 'Limited'],
@@ -103,11 +98,6 @@ function ConditionToggle({ preview, name, label, hint, enabledValue = true }) {
 export function ControlPanel({ preview, device, onDeviceChange, onRestart }) {
   const conditions = useStore(preview.conditionStore);
 
-  async function changeFontScale(fontScale) {
-    preview.setConditions({ fontScale });
-    await onRestart();
-  }
-
   async function resetPreview() {
     // eslint-disable-next-line no-alert -- the frame page is not the app
     if (window.confirm('Delete every list and setting in this preview?')) {
@@ -131,12 +121,6 @@ export function ControlPanel({ preview, device, onDeviceChange, onRestart }) {
         options={COLOR_SCHEME_OPTIONS}
         value={conditions.colorScheme}
         onChange={colorScheme => preview.setConditions({ colorScheme })}
-      />
-      <SegmentedControl
-        label="Text size"
-        options={FONT_SCALE_OPTIONS}
-        value={conditions.fontScale}
-        onChange={changeFontScale}
       />
       <h2>Photo access</h2>
       <SegmentedControl

@@ -77,7 +77,10 @@ export function FramePage() {
           <p>
             The app’s own screens on a simulated phone. Pick from the sample
             library or your computer, or drop files on the screen.{' '}
-            <a href="/app" target="_blank" rel="noopener">
+            <a
+              href="/app"
+              onClick={() => preview?.setConditions({ device: null })}
+            >
               Open without the frame
             </a>
           </p>

@@ -178,6 +178,20 @@
   position: absolute;
   right: 6px;
   bottom: 6px;
+  box-sizing: border-box;
+  border: 2px solid #fff;
+  border-radius: 50%;
+  box-shadow: 0 0 3px rgb(0 0 0 / 50%);
+  color: #fff;
+  font: 12px/18px Inter-Bold;
+  text-align: center;
+  appearance: none;
+}
+.photo-grid input:checked {
+  background: #0062d6;
+}
+.photo-grid input:checked::before {
+  content: '✓';
 }
 
 .sheet pre {
