@@ -1,10 +1,4 @@
-import { describeDropSourceContract } from '../../test/contracts/dropSourceContract';
-import { describeExportDestinationContract } from '../../test/contracts/exportDestinationContract';
-import { describeFileSystemContract } from '../../test/contracts/fileSystemContract';
-import { describePhotoPermissionContract } from '../../test/contracts/photoPermissionContract';
-import { describeSourcePickerContract } from '../../test/contracts/sourcePickerContract';
-import { describeStoreContract } from '../../test/contracts/storeContract';
-import { describeThumbnailGeneratorContract } from '../../test/contracts/thumbnailGeneratorContract';
+import { describeServiceContracts } from '../../test/contracts/serviceContracts';
 import {
   createDirectorySource,
   createFakeServices,
@@ -49,10 +43,4 @@ function createSubject(bytesByPath = {}) {
   };
 }
 
-describeStoreContract(createSubject);
-describeFileSystemContract(createSubject);
-describeSourcePickerContract(createSubject);
-describePhotoPermissionContract(createSubject);
-describeThumbnailGeneratorContract(createSubject);
-describeExportDestinationContract(createSubject);
-describeDropSourceContract(createSubject);
+describeServiceContracts(createSubject);

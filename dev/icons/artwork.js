@@ -3,17 +3,17 @@
 const NAVY = '#183D72';
 const ROW_COLORS = ['#22A85A', '#FF7A1A', '#E5384B'];
 
-const DIRECTORY_BACK =
-  '<path d="M30 50a4 4 0 0 1 4-4h8l4 4h28a4 4 0 0 1 4 4v12H30z"/>';
-const DIRECTORY_FRONT = '<rect x="30" y="59" width="48" height="17" rx="4"/>';
-const SHEET = '<rect x="38" y="29" width="32" height="40" rx="3.5"/>';
+const DIRECTORY_BACK = '<rect x="30" y="44" width="48" height="26" rx="4"/>';
+const DIRECTORY_FRONT =
+  '<path d="M30 58a4 4 0 0 1 4-4h12q2 0 3.4 1.4l2.2 2.2q1.4 1.4 3.4 1.4h19a4 4 0 0 1 4 4v10a4 4 0 0 1-4 4H34a4 4 0 0 1-4-4z"/>';
+const SHEET = '<rect x="37" y="27" width="34" height="42" rx="3.5"/>';
 
 function drawRows(getMarkerColor, lineColor) {
   return [16, 11, 14]
     .map((lineWidth, index) => {
-      const top = 34 + index * 7.75;
+      const top = 31.5 + index * 7;
       return `
-        <rect x="42.5" y="${top}" width="5" height="5" rx="1.4" fill="${getMarkerColor(index)}"/>
+        <rect x="42" y="${top}" width="5" height="5" rx="1.4" fill="${getMarkerColor(index)}"/>
         <rect x="50" y="${top + 1}" width="${lineWidth}" height="3" rx="1.5" fill="${lineColor}"/>`;
     })
     .join('');

@@ -16,6 +16,7 @@ export function createFileSystem(sourceReader) {
     listDirectory: sourceReader.listDirectory,
     statFile: sourceReader.statFile,
     readRange: sourceReader.readRange,
+    getFileIdentity: sourceReader.getFileIdentity,
 
     async computeHashes(uri, { algorithms, signal }) {
       throwIfAborted(signal);

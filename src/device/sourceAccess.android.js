@@ -36,6 +36,11 @@ async function statFile(uri) {
   return { uri, ...(await statPath(getNativePath(uri))) };
 }
 
+/** A file has one URI per directory grant that covers it, all with one document id. */
+async function getFileIdentity(uri) {
+  return uri.replace(/\/tree\/[^/]+(?=\/document\/)/, '');
+}
+
 async function pickDirectory() {
   const directory = await showDirectoryPicker();
   if (directory === null) {
@@ -67,6 +72,7 @@ export function createSourceAccess() {
       accessPath: (uri, operation) => operation(getNativePath(uri)),
       listDirectory: listPath,
       statFile,
+      getFileIdentity,
     }),
     sourcePicker: {
       pickDirectory,

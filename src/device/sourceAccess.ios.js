@@ -65,6 +65,13 @@ export function createSourceAccess({ deviceStore, photoPermission }) {
     return { ...stat, name, createdAt, modifiedAt };
   }
 
+  /** `/var` is a link to `/private/var`, and the system returns both forms. */
+  async function getFileIdentity(uri) {
+    return isPhotoUri(uri)
+      ? uri
+      : (await resolvePath(uri)).replace(/^\/private\//, '/');
+  }
+
   async function registerItem(pickedItem) {
     const path = getFilePath(pickedItem.uri);
     const isAccessTemporary = !hasLastingAccess(pickedItem);
@@ -127,6 +134,11 @@ export function createSourceAccess({ deviceStore, photoPermission }) {
 
   return {
     sourcePicker,
-    sourceReader: createSourceReader({ accessPath, listDirectory, statFile }),
+    sourceReader: createSourceReader({
+      accessPath,
+      listDirectory,
+      statFile,
+      getFileIdentity,
+    }),
   };
 }

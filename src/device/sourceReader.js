@@ -1,13 +1,13 @@
 import { readPath } from './nativeFiles';
 
 /**
- * Completes a platform's reader. `accessPath(uri, operation)` calls
+ * Completes a platform's `listDirectory`, `statFile` and `getFileIdentity`.
+ * `accessPath(uri, operation)` calls
  * `operation(nativePath)` with the current location of `uri`.
  */
-export function createSourceReader({ accessPath, listDirectory, statFile }) {
+export function createSourceReader({ accessPath, ...operations }) {
   return {
-    listDirectory,
-    statFile,
+    ...operations,
     readRange: (uri, offset, length) =>
       accessPath(uri, nativePath => readPath(nativePath, offset, length)),
 

@@ -1,4 +1,5 @@
 import { ErrorCode } from '../../src/runtime/errors';
+import { expectErrorCode } from './expectErrorCode';
 
 const encodeText = text => new TextEncoder().encode(text);
 const ALL_BYTE_VALUES = Uint8Array.from({ length: 256 }, (_, index) => index);
@@ -28,9 +29,6 @@ export function describeFileSystemContract(createSubject) {
     await outputFile.close();
     return outputFile.uri;
   }
-
-  const expectNotFound = promise =>
-    expect(promise).rejects.toMatchObject({ code: ErrorCode.NOT_FOUND });
 
   describe('fileSystem contract', () => {
     beforeEach(async () => {
@@ -127,21 +125,22 @@ export function describeFileSystemContract(createSubject) {
       const controller = new AbortController();
       controller.abort();
       const options = { algorithms: ['md5'], signal: controller.signal };
-      await expect(
+      await expectErrorCode(
         fileSystem.computeHashes(uri, options),
-      ).rejects.toMatchObject({ code: ErrorCode.CANCELLED });
+        ErrorCode.CANCELLED,
+      );
     });
 
     test('statFile rejects with NOT_FOUND for a removed file', async () => {
       const { uri } = await findChild('abc.txt');
       await subject.removePath('abc.txt');
-      await expectNotFound(fileSystem.statFile(uri));
+      await expectErrorCode(fileSystem.statFile(uri), ErrorCode.NOT_FOUND);
     });
 
     test('listDirectory rejects for a removed directory', async () => {
       const { uri } = await findChild('100% #1 📁');
       await subject.removePath('100% #1 📁');
-      await expectNotFound(fileSystem.listDirectory(uri));
+      await expectErrorCode(fileSystem.listDirectory(uri), ErrorCode.NOT_FOUND);
     });
 
     test('an output file holds the appended chunks in order', async () => {
@@ -172,14 +171,14 @@ export function describeFileSystemContract(createSubject) {
       const uri = await writeOutputFile('list.csv');
       await fileSystem.removeFile(uri);
       await fileSystem.removeFile(uri);
-      await expectNotFound(fileSystem.statFile(uri));
+      await expectErrorCode(fileSystem.statFile(uri), ErrorCode.NOT_FOUND);
     });
 
     test('clearOutputFiles removes output files only', async () => {
       const uri = await writeOutputFile('list.csv');
       await fileSystem.clearOutputFiles();
       await fileSystem.clearOutputFiles();
-      await expectNotFound(fileSystem.statFile(uri));
+      await expectErrorCode(fileSystem.statFile(uri), ErrorCode.NOT_FOUND);
       expect(await findChild('abc.txt')).toBeDefined();
     });
   });

@@ -1,4 +1,5 @@
 import { ErrorCode } from '../../src/runtime/errors';
+import { expectErrorCode } from './expectErrorCode';
 
 /**
  * `createSubject(bytesByPath)` creates a directory named Documents with those
@@ -87,9 +88,10 @@ export function describeSourcePickerContract(createSubject) {
     test('restoreAccess rejects once access has lapsed', async () => {
       const { uri } = await pickDirectory();
       await subject.revokeAccess();
-      await expect(
+      await expectErrorCode(
         subject.sourcePicker.restoreAccess(uri),
-      ).rejects.toMatchObject({ code: ErrorCode.ACCESS_DENIED });
+        ErrorCode.ACCESS_DENIED,
+      );
     });
   });
 }

@@ -1,7 +1,8 @@
 import sharp from 'sharp';
 import { ErrorCode } from '../../src/runtime/errors';
+import { expectErrorCode } from './expectErrorCode';
 
-function createJpeg() {
+export function createJpeg() {
   const create = { width: 400, height: 300, channels: 3, background: 'navy' };
   return sharp({ create }).jpeg().toBuffer();
 }
@@ -55,9 +56,10 @@ export function describeThumbnailGeneratorContract(createSubject) {
     });
 
     test('rejects with DECODE_FAILED for a damaged image', async () => {
-      await expect(
+      await expectErrorCode(
         createThumbnail({ uri: urisByName['damaged.jpg'] }),
-      ).rejects.toMatchObject({ code: ErrorCode.DECODE_FAILED });
+        ErrorCode.DECODE_FAILED,
+      );
     });
 
     test('findThumbnail returns null before creation', async () => {

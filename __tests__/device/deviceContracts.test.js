@@ -1,0 +1,4 @@
+import { describeServiceContracts } from '../../test/contracts/serviceContracts';
+import { createDeviceSubject } from '../../test/nativeModules/deviceSubject';
+
+describeServiceContracts(createDeviceSubject);

@@ -1,0 +1,3 @@
+export function expectErrorCode(promise, expectedCode) {
+  return expect(promise).rejects.toMatchObject({ code: expectedCode });
+}
