@@ -2,6 +2,7 @@
 import { parseFromTokenizer } from 'music-metadata';
 import { AbstractRandomAccessTokenizer, EndOfStreamError } from 'strtok3';
 import { MAX_READ_BYTES } from '../limits';
+import { tryParse } from '../values';
 
 const PARSE_OPTIONS = {
   duration: true,
@@ -12,7 +13,13 @@ const PARSE_OPTIONS = {
   mkvUseIndex: true,
   skipCovers: true,
 };
-const EMPTY_RESULT = { common: {}, format: {}, native: {}, tracks: [] };
+const EMPTY_RESULT = {
+  common: {},
+  format: {},
+  native: {},
+  quality: { warnings: [] },
+  tracks: [],
+};
 
 class RangeTokenizer extends AbstractRandomAccessTokenizer {
   constructor(rangeReader, name) {
@@ -20,10 +27,18 @@ class RangeTokenizer extends AbstractRandomAccessTokenizer {
     this.rangeReader = rangeReader;
     // The library consults the extension only when the content has no signature.
     this.fileInfo = { size: rangeReader.sizeBytes, path: name };
+    // Some of its parsers take a failed read for the end of the file.
+    this.hasFailedRead = false;
   }
 
   async readAt(target, { position, length, mayBeLess }) {
-    const bytes = await this.rangeReader.readBytes(position, length);
+    let bytes;
+    try {
+      bytes = await this.rangeReader.readBytes(position, length);
+    } catch (error) {
+      this.hasFailedRead = true;
+      throw error;
+    }
     if (bytes.length < length && !mayBeLess) {
       throw new EndOfStreamError();
     }
@@ -37,18 +52,24 @@ class RangeTokenizer extends AbstractRandomAccessTokenizer {
  * it resolves to what was parsed before it, with `isComplete` false.
  */
 export async function parseMedia(rangeReader, name) {
-  let result = EMPTY_RESULT;
-  let isComplete = true;
-  try {
-    result = await parseFromTokenizer(new RangeTokenizer(rangeReader, name), {
+  const tokenizer = new RangeTokenizer(rangeReader, name);
+  let partialResult = EMPTY_RESULT;
+  const finalResult = await tryParse(() =>
+    parseFromTokenizer(tokenizer, {
       ...PARSE_OPTIONS,
       observer: event => {
-        result = event.metadata;
+        partialResult = event.metadata;
       },
-    });
-  } catch {
-    isComplete = false;
-  }
-  const { common, format, native, tracks } = result;
-  return { common, format, native, tracks, isComplete };
+    }),
+  );
+  const { common, format, native, quality, tracks } =
+    finalResult ?? partialResult;
+  return {
+    common,
+    format,
+    native,
+    tracks,
+    warningCount: quality.warnings.length,
+    isComplete: finalResult !== undefined && !tokenizer.hasFailedRead,
+  };
 }

@@ -1,8 +1,9 @@
 // MKV, MKA and WebM. music-metadata visits every cluster of a file that has no
 // duration or no index entry past the clusters, so it is given such a file without them.
-import { decodeLatin1, decodeUtf8 } from '../bytes';
-import { MAX_BLOCK_BYTES, MAX_TEXT_LENGTH } from '../limits';
+import { decodeUtf8 } from '../bytes';
+import { MAX_TEXT_LENGTH } from '../limits';
 import { fillBlanks, tryParse } from '../values';
+import { findFinalUnits } from './findFinalUnits';
 import { joinRanges } from './joinRanges';
 import { parseMedia } from './parseMedia';
 import { getStreamValues, getTagValues } from './resultValues';
@@ -17,7 +18,6 @@ const ElementId = {
   CLUSTER: 0x1f43b675,
 };
 const MAX_HEADER_BYTES = 12;
-const INITIAL_TAIL_BYTES = 64 * 1024;
 // A cluster's ID and size, an optional CRC-32 element, and the ID of its timestamp.
 // eslint-disable-next-line no-control-regex
 const CLUSTER_START_PATTERN = /\x1fC\xb6u[^]{1,8}(?:\xbf\x84[^]{4})?\xe7/g;
@@ -116,43 +116,19 @@ async function readLayout(rangeReader) {
   };
 }
 
-/** Resolves to the offset of the second to last cluster, since the last may lack one of the tracks. */
-async function findFinalClusters(rangeReader, firstClusterOffset) {
-  const { sizeBytes } = rangeReader;
-  let lastOffset = sizeBytes;
-  for (
-    let length = INITIAL_TAIL_BYTES;
-    length <= MAX_BLOCK_BYTES;
-    length *= 4
-  ) {
-    const tailOffset = sizeBytes - length;
-    if (tailOffset <= firstClusterOffset) {
-      return firstClusterOffset;
-    }
-    const tail = decodeLatin1(await rangeReader.readBytes(tailOffset, length));
-    const matches = [...tail.matchAll(CLUSTER_START_PATTERN)];
-    if (matches.length > 1) {
-      return tailOffset + matches.at(-2).index;
-    }
-    if (matches.length === 1) {
-      lastOffset = tailOffset + matches[0].index;
-    }
-  }
-  return lastOffset;
-}
-
 async function omitClusters(rangeReader, layout) {
   if (layout.hasDuration && layout.hasTrailingElements) {
     return rangeReader;
   }
+  const { clusterOffset, hasDuration } = layout;
   const end = rangeReader.sizeBytes;
   // Without a stated duration, the library takes it from the last timestamps.
-  const start = layout.hasDuration
-    ? end
-    : await findFinalClusters(rangeReader, layout.clusterOffset);
+  const start = hasDuration
+    ? null
+    : await findFinalUnits(rangeReader, CLUSTER_START_PATTERN, clusterOffset);
   return joinRanges(rangeReader, [
-    { start: 0, end: layout.clusterOffset },
-    { start, end },
+    { start: 0, end: clusterOffset },
+    { start: start ?? end, end },
   ]);
 }
 

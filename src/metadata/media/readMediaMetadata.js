@@ -7,10 +7,33 @@ import { getStreamValues, getTagValues } from './resultValues';
 
 const MP4_PATTERN = /^[^]{4}(ftyp|moov|mdat|wide|free|skip|pnot)/;
 const MATROSKA_SIGNATURE = '\x1aE\xdf\xa3';
+const FRAME_STREAM_PATTERN = /^(MPEG|ADTS)/;
+
+/**
+ * MP3 and AAC frames start with a short sync word that arbitrary data contains too.
+ * Real frames fill most of the file, and last a second or parse without a warning.
+ */
+function hasRealFrames({ format, warningCount }, sizeBytes) {
+  const fileShare = (format.bitrate * format.duration) / 8 / sizeBytes;
+  return fileShare >= 0.5 && (format.duration >= 1 || warningCount === 0);
+}
 
 async function readOtherContainer(rangeReader, metadata, name) {
   const result = await parseMedia(rangeReader, name);
-  fillBlanks(metadata, getStreamValues(result));
+  const { format, isComplete, warningCount } = result;
+  const isFrameStream = FRAME_STREAM_PATTERN.test(format.container);
+  if (isFrameStream && !isComplete && warningCount === 0) {
+    // The read limit ended the frame count, and the average so far stands for the rest.
+    format.duration ??= (rangeReader.sizeBytes * 8) / format.bitrate;
+  }
+  const hasLeadingTag = format.tagTypes?.some(type => type.startsWith('ID3v2'));
+  if (
+    !isFrameStream ||
+    hasLeadingTag ||
+    hasRealFrames(result, rangeReader.sizeBytes)
+  ) {
+    fillBlanks(metadata, getStreamValues(result));
+  }
   fillBlanks(metadata, getTagValues(result, result.tracks));
 }
 

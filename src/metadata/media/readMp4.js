@@ -6,6 +6,7 @@ import { fillBlanks, tryParse } from '../values';
 import { readAudioConfiguration } from './audioConfiguration';
 import { findDescendantBox, listBoxes } from './boxes';
 import { getCaptureValues } from './captureValues';
+import { parseFragmentedMovie } from './fragments';
 import { joinRanges } from './joinRanges';
 import { parseMedia } from './parseMedia';
 import { getTagValues, getTrackValues, selectMainTrack } from './resultValues';
@@ -62,22 +63,6 @@ async function parseEachTrackAndTag(rangeReader, movieChildren) {
   return results;
 }
 
-/** The timing of a fragmented file is in the fragments that follow the movie box. */
-async function parseFragmentedFile(rangeReader, file) {
-  const result = await parseMedia(rangeReader);
-  if (result.isComplete) {
-    return result;
-  }
-  // An interrupted recording ends inside a fragment.
-  const boxes = await tryParse(() => listBoxes(rangeReader, file));
-  const lastBox = boxes?.findLast(
-    box => box.type === 'mdat' && !box.isTruncated,
-  );
-  return lastBox === undefined
-    ? result
-    : parseMedia(joinRanges(rangeReader, [{ start: 0, end: lastBox.end }]));
-}
-
 async function readTrackId(rangeReader, trackBox) {
   const header = await findDescendantBox(rangeReader, trackBox, ['tkhd']);
   const bytes = await rangeReader.readBytes(header.contentStart, 24);
@@ -106,14 +91,14 @@ export async function readMp4(rangeReader, metadata) {
   const movieChildren = await listBoxes(rangeReader, movieBox);
   const isFragmented = movieChildren.some(box => box.type === 'mvex');
   const wholeResult = isFragmented
-    ? await parseFragmentedFile(rangeReader, file)
+    ? await parseFragmentedMovie(rangeReader, movieBox)
     : await parseMovie(rangeReader, movieChildren);
-  const results = wholeResult.isComplete
+  const results = wholeResult?.isComplete
     ? [wholeResult]
     : await parseEachTrackAndTag(rangeReader, movieChildren);
 
   // The movie header of a fragmented file does not count the fragments.
-  if (wholeResult.isComplete || !isFragmented) {
+  if (wholeResult?.isComplete || !isFragmented) {
     fillBlanks(metadata, {
       durationSeconds: results[0].format.containerDuration,
     });

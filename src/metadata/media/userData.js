@@ -18,8 +18,6 @@ const QUICKTIME_COLUMN_KEYS = new Map([
   ['©cpy', 'copyright'],
   ['©mak', 'cameraMake'],
   ['©mod', 'cameraModel'],
-  ['©swr', 'creatorApplication'],
-  ['©too', 'creatorApplication'],
 ]);
 const THIRD_GENERATION_COLUMN_KEYS = new Map([
   ['titl', 'title'],
@@ -52,7 +50,8 @@ function parseThirdGenerationText(bytes) {
   return decodeUnicode(bytes.subarray(6)).split('\0')[0];
 }
 
-async function readBoxValues(rangeReader, { type, contentStart, end }) {
+async function readBoxValues(rangeReader, box, isVideo) {
+  const { type, contentStart, end } = box;
   const length = Math.min(end - contentStart, MAX_TEXT_LENGTH);
   const readContent = () => rangeReader.readBytes(contentStart, length);
   if (QUICKTIME_COLUMN_KEYS.has(type)) {
@@ -64,6 +63,11 @@ async function readBoxValues(rangeReader, { type, contentStart, end }) {
     return { [THIRD_GENERATION_COLUMN_KEYS.get(type)]: text };
   }
   switch (type) {
+    case '©swr':
+    case '©too': {
+      const text = parseQuickTimeText(await readContent());
+      return isVideo ? { creatorApplication: text } : { audioEncoder: text };
+    }
     case '©day': {
       const date = parseQuickTimeText(await readContent());
       return { releaseYear: Number(/^\d{4}/.exec(date)) };
@@ -78,10 +82,11 @@ async function readBoxValues(rangeReader, { type, contentStart, end }) {
 }
 
 export async function readUserData(rangeReader, userDataBox, metadata) {
+  const isVideo = metadata.pixelWidth !== undefined;
   for (const box of await listBoxes(rangeReader, userDataBox)) {
     if (!box.isTruncated) {
       await tryParse(async () =>
-        fillBlanks(metadata, await readBoxValues(rangeReader, box)),
+        fillBlanks(metadata, await readBoxValues(rangeReader, box, isVideo)),
       );
     }
   }

@@ -1,11 +1,11 @@
 // The standard security handler (ISO 32000-2, 7.6) for files that every viewer
 // opens without asking: those whose user password is empty. No other password is tried.
-import { cbc } from '@noble/ciphers/aes.js';
+import { cbc, ecb } from '@noble/ciphers/aes.js';
 import { md5 } from '@noble/hashes/legacy.js';
 import { sha256, sha384, sha512 } from '@noble/hashes/sha2.js';
 import { hexToBytes } from '@noble/hashes/utils.js';
 import { createTimeSlicer } from '../../runtime/timeSlicer';
-import { concatenateBytes } from '../bytes';
+import { concatenateBytes, decodeLatin1 } from '../bytes';
 import { applyRc4 } from './rc4';
 import { createSyntaxError } from './syntax';
 import { encodeByteString } from './text';
@@ -90,20 +90,18 @@ async function hashEmptyPassword(salt, revision) {
 
 /** Algorithm 2.A, for revisions 5 and 6. Resolves to null if the user password is not empty. */
 async function deriveSha2FileKey(encryption) {
-  const revision = encryption.get('R');
-  const userEntry = getBytes(encryption, 'U');
-  const validationSalt = userEntry.subarray(32, 40);
-  const keySalt = userEntry.subarray(40, 48);
-  const passwordHash = await hashEmptyPassword(validationSalt, revision);
-  if (!startsWithBytes(userEntry, passwordHash)) {
-    return null;
-  }
-  const intermediateKey = await hashEmptyPassword(keySalt, revision);
-  return cbc(
+  const keySalt = getBytes(encryption, 'U').subarray(40, 48);
+  const intermediateKey = await hashEmptyPassword(keySalt, encryption.get('R'));
+  const fileKey = cbc(
     intermediateKey,
     new Uint8Array(AES_BLOCK_BYTES),
     NO_PADDING,
   ).decrypt(getBytes(encryption, 'UE').subarray(0, 32));
+  // Algorithm 13 verifies the key without a second, equally slow password hash.
+  const permissions = ecb(fileKey, NO_PADDING).decrypt(
+    getBytes(encryption, 'Perms').subarray(0, AES_BLOCK_BYTES),
+  );
+  return decodeLatin1(permissions, 9, 12) === 'adb' ? fileKey : null;
 }
 
 /** Algorithm 1. */
