@@ -6,8 +6,8 @@ const CHUNK_BYTES = 128 * 1024;
 
 /**
  * Connects synchronous writers to an output file. `writeBytes` only queues;
- * the loops append the queued chunks, yield to the event loop between time
- * slices, and reject once `signal` is aborted.
+ * `drain`, which the loops call, appends the full chunks, yields to the event
+ * loop between time slices, and rejects once `signal` is aborted.
  */
 export function createOutputStream({ file, signal, reportProgress }) {
   const timeSlicer = createTimeSlicer(signal);
@@ -62,6 +62,7 @@ export function createOutputStream({ file, signal, reportProgress }) {
 
   return {
     writeBytes,
+    drain,
     forEachItem,
     /** `forEachItem` for the rows that the 'writing' phase counts. */
     async forEachRow(rows, writeRow) {

@@ -1,5 +1,5 @@
 // Compressing this much takes about a third of a time slice on Hermes.
-const BATCH_LENGTH = 24 * 1024;
+export const BATCH_LENGTH = 16 * 1024;
 
 /**
  * Collects text and passes it to `writeBytes(bytes, isFinal)` in UTF-8 batches.

@@ -6,7 +6,8 @@ import { formatLocalTimestamp, getWallClockTime } from '../localTime';
 // - `toCellValue(value)`: a number for a number cell, or a string for a text cell.
 // - `measureWidth(value)`: the displayed width, in digit widths.
 
-export const TEXT_NUMBER_FORMAT = '@';
+export const GENERAL_NUMBER_FORMAT = 'General';
+const TEXT_NUMBER_FORMAT = '@';
 
 const DAY_SECONDS = 24 * 60 * 60;
 const UNIX_EPOCH_SERIAL = 25569;
@@ -50,10 +51,17 @@ function defineFormat(
   };
 }
 
-const TEXT_FORMAT = defineFormat(TEXT_NUMBER_FORMAT, measureTextWidth);
-const DECIMAL_FORMAT = defineFormat('General', measureNumberWidth);
-const UNGROUPED_FORMAT = defineFormat('0', measureNumberWidth);
-const GROUPED_FORMAT = defineFormat('#,##0', measureGroupedWidth);
+const TEXT_FORMAT = {
+  numberFormats: [GENERAL_NUMBER_FORMAT, TEXT_NUMBER_FORMAT],
+  // Digits, signs, "=" and "@" sort before "A". The Text format keeps such a
+  // cell from becoming a number or a formula when someone edits it in Excel.
+  getNumberFormat: text =>
+    text < 'A' ? TEXT_NUMBER_FORMAT : GENERAL_NUMBER_FORMAT,
+  toCellValue: text => text,
+  measureWidth: measureTextWidth,
+};
+const NUMBER_FORMAT = defineFormat(GENERAL_NUMBER_FORMAT, measureNumberWidth);
+const BYTE_COUNT_FORMAT = defineFormat('#,##0', measureGroupedWidth);
 const DURATION_FORMAT = defineFormat(
   '[h]:mm:ss',
   seconds => measureNumberWidth(Math.round(seconds / 3600)) + ':mm:ss'.length,
@@ -113,10 +121,8 @@ export function getCellFormat(column, settings, region) {
         region.uses24HourClock,
       );
     case 'bytes':
-      return settings.sizeUnit === 'human' ? SIZE_FORMAT : GROUPED_FORMAT;
-    case 'int':
-      return column.format === 'ungrouped' ? UNGROUPED_FORMAT : GROUPED_FORMAT;
+      return settings.sizeUnit === 'human' ? SIZE_FORMAT : BYTE_COUNT_FORMAT;
     default:
-      return column.format === 'duration' ? DURATION_FORMAT : DECIMAL_FORMAT;
+      return column.format === 'duration' ? DURATION_FORMAT : NUMBER_FORMAT;
   }
 }

@@ -1,4 +1,4 @@
-import { TEXT_NUMBER_FORMAT } from './cellFormats';
+import { GENERAL_NUMBER_FORMAT } from './cellFormats';
 
 function getColumnLetters(columnIndex) {
   const letter = String.fromCharCode(65 + (columnIndex % 26));
@@ -23,33 +23,38 @@ export function createRowFormatter({
   const heightAttributes = thumbnailLayout
     ? ` ht="${thumbnailLayout.rowHeight}" customHeight="1"`
     : '';
-  const textStyleId = styleIdsByNumberFormat.get(TEXT_NUMBER_FORMAT);
-  const textAttributes = `" s="${textStyleId}" t="s"><v>`;
+  const styleAttributes = new Map(
+    Array.from(styleIdsByNumberFormat, ([numberFormat, styleId]) => [
+      numberFormat,
+      ` s="${styleId}"`,
+    ]),
+  );
+  if (!thumbnailLayout) {
+    // This style only centres the cell vertically, and time grows with XML size.
+    styleAttributes.set(GENERAL_NUMBER_FORMAT, '');
+  }
   const filledColumns = sheetColumns
     .map((sheetColumn, columnIndex) => ({
       ...sheetColumn,
-      cellStart: `<c r="${getColumnLetters(firstColumnIndex + columnIndex)}`,
+      letters: getColumnLetters(firstColumnIndex + columnIndex),
     }))
     .filter(sheetColumn => sheetColumn.contentWidth > 0);
-
-  function formatContent(cellFormat, value) {
-    const cellValue = cellFormat.toCellValue(value);
-    if (typeof cellValue === 'string') {
-      return textAttributes + getStringIndex(cellValue);
-    }
-    const numberFormat = cellFormat.getNumberFormat(value);
-    return `" s="${styleIdsByNumberFormat.get(numberFormat)}"><v>${cellValue}`;
-  }
 
   return (row, rowIndex) => {
     const rowNumber = String(rowIndex + 2);
     let cells = '';
-    for (const { column, cellFormat, cellStart } of filledColumns) {
+    filledColumns.forEach(({ column, cellFormat, letters }) => {
       const value = getValue(row, column);
-      if (value !== null) {
-        cells += `${cellStart}${rowNumber}${formatContent(cellFormat, value)}</v></c>`;
+      if (value === null) {
+        return;
       }
-    }
+      const style = styleAttributes.get(cellFormat.getNumberFormat(value));
+      const cellValue = cellFormat.toCellValue(value);
+      cells +=
+        typeof cellValue === 'string'
+          ? `<c r="${letters}${rowNumber}"${style} t="s"><v>${getStringIndex(cellValue)}</v></c>`
+          : `<c r="${letters}${rowNumber}"${style}><v>${cellValue}</v></c>`;
+    });
     return `<row r="${rowNumber}"${heightAttributes}>${cells}</row>`;
   };
 }

@@ -45,9 +45,10 @@ function addPicture(workbook, worksheet, picture) {
   });
 }
 
-async function writeParts({ table, headers, numberFormats, thumbnailLayout }) {
-  // The package's default entry point replaces the global Promise.
-  const { default: ExcelJS } = await import('exceljs/dist/exceljs.bare.js');
+function createWorkbook(
+  ExcelJS,
+  { table, headers, numberFormats, thumbnailLayout },
+) {
   const workbook = new ExcelJS.Workbook();
   workbook.creator = APPLICATION_NAME;
   workbook.lastModifiedBy = APPLICATION_NAME;
@@ -82,10 +83,19 @@ async function writeParts({ table, headers, numberFormats, thumbnailLayout }) {
   thumbnailLayout?.pictures.forEach(picture =>
     addPicture(workbook, worksheet, picture),
   );
+  return workbook;
+}
 
+async function writeParts(output, request) {
+  // The package's default entry point replaces the global Promise.
+  const { default: ExcelJS } = await import('exceljs/dist/exceljs.bare.js');
+  await output.drain();
+  const workbook = createWorkbook(ExcelJS, request);
+  await output.drain();
   const archive = await workbook.xlsx.writeBuffer({
     zip: { compression: 'STORE' },
   });
+  await output.drain();
   return unzipSync(new Uint8Array(archive), {
     filter: ({ name }) => !name.endsWith('/') && !name.startsWith('xl/media/'),
   });
@@ -99,13 +109,13 @@ async function writeParts({ table, headers, numberFormats, thumbnailLayout }) {
  * `numberFormats`, the sheet and shared strings XML split where the data goes,
  * and the drawing XML if there are pictures.
  */
-export async function createWorkbookTemplate(request) {
+export async function createWorkbookTemplate(output, request) {
   const {
     [SHEET_PATH]: sheetBytes,
     [SHARED_STRINGS_PATH]: sharedStringsBytes,
     [DRAWING_PATH]: drawingBytes,
     ...parts
-  } = await writeParts(request);
+  } = await writeParts(output, request);
   const decoder = new TextDecoder();
 
   const [, sheetHead, sampleRow, sheetTail] = decoder

@@ -1,9 +1,5 @@
-import { createTextStream } from '../textStream';
-import {
-  getCellFormat,
-  measureTextWidth,
-  TEXT_NUMBER_FORMAT,
-} from './cellFormats';
+import { BATCH_LENGTH, createTextStream } from '../textStream';
+import { getCellFormat, measureTextWidth } from './cellFormats';
 import { createRowFormatter } from './rowFormatter';
 import { createStringIndexer } from './sharedStrings';
 import { layOutThumbnails } from './thumbnailLayout';
@@ -68,13 +64,22 @@ function collectNumberFormats(sheetColumns) {
   const numberFormats = sheetColumns.flatMap(
     ({ cellFormat }) => cellFormat.numberFormats,
   );
-  return Array.from(new Set([TEXT_NUMBER_FORMAT, ...numberFormats]));
+  return Array.from(new Set(numberFormats));
+}
+
+async function copyPart(output, zip, path, bytes) {
+  const writeBytes = zip.openXmlEntry(path);
+  for (let offset = 0; offset < bytes.length; offset += BATCH_LENGTH) {
+    await output.drain();
+    const endOffset = offset + BATCH_LENGTH;
+    writeBytes(bytes.subarray(offset, endOffset), endOffset >= bytes.length);
+  }
 }
 
 /** exceljs gives each picture a zero size, which Apple's Quick Look uses instead of the anchor. */
 async function writePictures(output, zip, drawingXml, pictures) {
   const fragments = drawingXml.split(EMPTY_TRANSFORM);
-  const drawing = createTextStream(zip.openEntry(DRAWING_PATH));
+  const drawing = createTextStream(zip.openXmlEntry(DRAWING_PATH));
   drawing.writeText(fragments[0]);
   await output.forEachItem(pictures, (picture, index) => {
     const { left, sheetTop, width, height } = picture;
@@ -86,13 +91,13 @@ async function writePictures(output, zip, drawingXml, pictures) {
   drawing.end();
 
   await output.forEachItem(pictures, ({ bytes }, index) =>
-    zip.openEntry(getImagePath(index), { isCompressed: false })(bytes, true),
+    zip.addImageEntry(getImagePath(index), bytes),
   );
 }
 
 async function writeRows(output, zip, template, { table, ...layout }) {
-  const sheet = createTextStream(zip.openEntry(SHEET_PATH));
-  const sharedStrings = createTextStream(zip.openEntry(SHARED_STRINGS_PATH));
+  const sheet = createTextStream(zip.openXmlEntry(SHEET_PATH));
+  const sharedStrings = createTextStream(zip.openXmlEntry(SHARED_STRINGS_PATH));
   const formatRow = createRowFormatter({
     ...layout,
     getValue: table.getValue,
@@ -119,7 +124,7 @@ export async function writeXlsx(output, request) {
   const { table, thumbnails } = request;
   const thumbnailLayout = thumbnails && layOutThumbnails(thumbnails);
   const sheetColumns = await measureColumns(output, request);
-  const template = await createWorkbookTemplate({
+  const template = await createWorkbookTemplate(output, {
     table,
     headers: createHeaders(sheetColumns, thumbnailLayout),
     numberFormats: collectNumberFormats(sheetColumns),
@@ -127,9 +132,9 @@ export async function writeXlsx(output, request) {
   });
 
   const zip = createZipWriter(output.writeBytes);
-  await output.forEachItem(Object.entries(template.parts), ([path, bytes]) =>
-    zip.openEntry(path)(bytes, true),
-  );
+  for (const [path, bytes] of Object.entries(template.parts)) {
+    await copyPart(output, zip, path, bytes);
+  }
   if (template.drawingXml) {
     const { pictures } = thumbnailLayout;
     await writePictures(output, zip, template.drawingXml, pictures);
