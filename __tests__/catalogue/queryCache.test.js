@@ -6,6 +6,7 @@ import {
   prepareQuery,
   queryEntries,
 } from '../../src/catalogue/query';
+import { yieldToEventLoop } from '../../src/runtime/timeSlicer';
 import {
   createRow,
   createRowContent,
@@ -144,23 +145,29 @@ test('after an edit, a prepared query does not read most rows again', async () =
   expect(readKeys.size).toBeLessThan(20);
 });
 
-test('a query made while prepareQuery is paused does not corrupt either', async () => {
-  const content = generateContent(2000);
-  const editedContent = applyEdit(content, content.entries[0].key, {
-    title: '0',
-  });
-  useFastClock();
-  const preparation = prepareQuery(content, TITLE_SORT);
-  queryEntries(editedContent, EMPTY_FILTER, TITLE_SORT);
-  await preparation;
-  for (const queriedContent of [content, editedContent]) {
-    expect(
-      getPaths(queryEntries(queriedContent, EMPTY_FILTER, TITLE_SORT)),
-    ).toEqual(
-      getPaths(queryWithoutCaches(queriedContent, EMPTY_FILTER, TITLE_SORT)),
-    );
-  }
-});
+test.each([1, 8, 16, 40])(
+  'a query made after %i time slices of prepareQuery corrupts no cache',
+  async sliceCount => {
+    const content = generateContent(2000);
+    const editedContent = applyEdit(content, content.entries[0].key, {
+      title: '0',
+    });
+    useFastClock();
+    const preparation = prepareQuery(content, TITLE_SORT);
+    for (let sliceIndex = 0; sliceIndex < sliceCount; sliceIndex++) {
+      await yieldToEventLoop();
+    }
+    queryEntries(editedContent, EMPTY_FILTER, TITLE_SORT);
+    await preparation;
+    for (const queriedContent of [content, editedContent]) {
+      expect(
+        getPaths(queryEntries(queriedContent, EMPTY_FILTER, TITLE_SORT)),
+      ).toEqual(
+        getPaths(queryWithoutCaches(queriedContent, EMPTY_FILTER, TITLE_SORT)),
+      );
+    }
+  },
+);
 
 test('prepareQuery lets a timer abort it', async () => {
   const controller = new AbortController();

@@ -4,7 +4,7 @@
 // - `failure`: the VerificationReason for which there is no hash, or null.
 // - `partner`: the matching file of the other side, or null.
 import { composeText } from './foldText';
-import { getUnpairedFiles, pairFiles } from './pairFiles';
+import { findUnpairedFiles, pairFiles } from './pairFiles';
 import { sortByPath } from './pathOrder';
 import { forEachInSteps, runStepsInTimeSlices } from './steps';
 import { VerificationReason } from './verificationReasons';
@@ -69,8 +69,8 @@ function createSizeTest(files) {
 
 /** Returns the sequences of files to hash: each pair of equal size, and each unpaired file that may have moved. */
 function* planHashing(listFiles, copyFiles) {
-  const unpairedCopyFiles = getUnpairedFiles(copyFiles);
-  const hasListFileSize = createSizeTest(getUnpairedFiles(listFiles));
+  const unpairedCopyFiles = yield* findUnpairedFiles(copyFiles);
+  const hasListFileSize = createSizeTest(yield* findUnpairedFiles(listFiles));
   const hasCopyFileSize = createSizeTest(unpairedCopyFiles);
   const sequences = [];
 
@@ -100,7 +100,7 @@ function* pairByPath(listFiles, copyFiles) {
   yield* pairFiles(listFiles, copyFiles, file => file.path, UNIQUE);
 }
 
-/** Among files of equal content, the same path is preferred, then the same name. */
+/** Among files of equal content, the same path is preferred, then the same name. Any left at one path pair last. */
 function* pairByContent(listFiles, copyFiles) {
   for (const getLabel of [
     file => file.path,
@@ -111,6 +111,7 @@ function* pairByContent(listFiles, copyFiles) {
       file.sha256 === null ? null : file.sha256 + getLabel(file),
     );
   }
+  yield* pairFiles(listFiles, copyFiles, file => file.path);
 }
 
 function classifyPair(listFile, copyFile) {
@@ -168,14 +169,14 @@ function createResult([status, reason], listFile, copyFile) {
 }
 
 function* createResults(listFiles, copyFiles, options) {
-  const unpairedCopyFiles = getUnpairedFiles(copyFiles);
+  const unpairedCopyFiles = yield* findUnpairedFiles(copyFiles);
   const classifyListFile = createUnpairedClassifier(
     unpairedCopyFiles,
     'missing',
     options.getCopyGapReason,
   );
   const classifyCopyFile = createUnpairedClassifier(
-    getUnpairedFiles(listFiles),
+    yield* findUnpairedFiles(listFiles),
     'new',
     options.getListGapReason,
   );
@@ -228,8 +229,10 @@ export async function compareEntries({
   }
 
   function* finishComparison() {
-    yield* pairByContent(listFiles, copyFiles);
-    yield* pairFiles(listFiles, copyFiles, file => file.path);
+    yield* pairByContent(
+      yield* findUnpairedFiles(listFiles),
+      yield* findUnpairedFiles(copyFiles),
+    );
     const options = { getCopyGapReason, getListGapReason };
     return yield* createResults(listFiles, copyFiles, options);
   }

@@ -1,44 +1,37 @@
-const INDEXES_PER_STEP = 8192;
+/** The most indexes that Array.prototype.sort, which cannot pause, orders in one call. */
+const RUN_LENGTH = 2048;
 
-/** Merges the two sorted runs of `width` indexes at `start` from `source` into `target`. */
-function mergeRuns(source, target, start, width, keys) {
-  const { length } = source;
-  const middle = start + width < length ? start + width : length;
-  const end = middle + width < length ? middle + width : length;
-  let left = start;
-  let right = middle;
-  let position = start;
-  while (left < middle && right < end) {
-    const isRightFirst = keys[source[right]] < keys[source[left]];
-    target[position++] = isRightFirst ? source[right++] : source[left++];
+function mergeTwoRuns(left, right, keys) {
+  const leftLength = left.length;
+  const rightLength = right.length;
+  const merged = [];
+  let leftPosition = 0;
+  let rightPosition = 0;
+  while (leftPosition < leftLength && rightPosition < rightLength) {
+    merged[leftPosition + rightPosition] =
+      keys[right[rightPosition]] < keys[left[leftPosition]]
+        ? right[rightPosition++]
+        : left[leftPosition++];
   }
-  while (left < middle) {
-    target[position++] = source[left++];
-  }
-  while (right < end) {
-    target[position++] = source[right++];
-  }
+  return merged.concat(left.slice(leftPosition), right.slice(rightPosition));
 }
 
-/**
- * Returns `indexes` in stable ascending order of `keys[index]`. Unlike
- * Array.prototype.sort, this generator can pause, and it calls no comparator.
- */
+/** Returns `indexes` in stable ascending order of `keys[index]`. A merge sort, which yields between steps. */
 export function* sortIndexes(indexes, keys) {
-  const { length } = indexes;
-  let source = indexes.slice();
-  let target = indexes.slice();
-  for (let width = 1; width < length; width *= 2) {
-    for (let start = 0; start < length; start += 2 * width) {
-      mergeRuns(source, target, start, width, keys);
-      if ((start + 2 * width) % INDEXES_PER_STEP === 0) {
-        yield;
+  if (indexes.length <= RUN_LENGTH) {
+    yield;
+    return indexes.slice().sort((firstIndex, secondIndex) => {
+      const firstKey = keys[firstIndex];
+      const secondKey = keys[secondIndex];
+      if (firstKey < secondKey) {
+        return -1;
       }
-    }
-    const merged = target;
-    target = source;
-    source = merged;
+      return firstKey === secondKey ? 0 : 1;
+    });
   }
+  const middle = indexes.length >>> 1;
+  const left = yield* sortIndexes(indexes.slice(0, middle), keys);
+  const right = yield* sortIndexes(indexes.slice(middle), keys);
   yield;
-  return source;
+  return mergeTwoRuns(left, right, keys);
 }

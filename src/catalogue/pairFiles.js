@@ -1,4 +1,4 @@
-import { forEachInSteps } from './steps';
+import { filterInSteps, forEachInSteps } from './steps';
 
 /** Returns a Map from each non-null `getKey(item)` to its items, in order. */
 export function* groupItems(items, getKey) {
@@ -17,8 +17,9 @@ export function* groupItems(items, getKey) {
   return groups;
 }
 
-export const getUnpairedFiles = files =>
-  files.filter(file => file.partner === null);
+export function findUnpairedFiles(files) {
+  return filterInSteps(files, file => file.partner === null);
+}
 
 /**
  * Sets `partner` on the unpaired files of both sides that have an equal,
@@ -31,8 +32,9 @@ export function* pairFiles(
   getKey,
   { isUniqueKeyRequired = false } = {},
 ) {
-  const listGroups = yield* groupItems(getUnpairedFiles(listFiles), getKey);
-  const copyGroups = yield* groupItems(getUnpairedFiles(copyFiles), getKey);
+  const getUnpairedKey = file => (file.partner === null ? getKey(file) : null);
+  const listGroups = yield* groupItems(listFiles, getUnpairedKey);
+  const copyGroups = yield* groupItems(copyFiles, getUnpairedKey);
   yield* forEachInSteps(Array.from(listGroups.keys()), key => {
     const listGroup = listGroups.get(key);
     const copyGroup = copyGroups.get(key) ?? [];

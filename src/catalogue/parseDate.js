@@ -5,10 +5,11 @@ import { InputError } from './inputErrors';
 
 const YEAR_FIRST_PATTERN = /^(\d{4})([-/.: ]?)(\d\d?)\2(\d\d?)(?!\d)(.*)$/;
 const YEAR_LAST_PATTERN = /^(\d\d?)([-/. ]) ?(\d\d?)\2 ?(\d+)(.*)$/;
-const DAY_BEFORE_NAME_PATTERN =
+const MONTH_NAME_PATTERN =
   /^(\d\d?)(?:st|nd|rd|th|\.)?[-/ ]?(?:of )?([a-z]{3,})[.,]?[-/ ]?(\d+)(.*)$/;
-const NAME_BEFORE_DAY_PATTERN =
-  /^([a-z]{3,})\.?[-/ ]?(\d\d?)(?:st|nd|rd|th)?(?:, ?|[-/ ])(\d+)(.*)$/;
+/** The "sep 2, " of "sep 2, 2026", which is swapped to put the day first. */
+const LEADING_MONTH_PATTERN =
+  /^([a-z]{3,})\.?[-/ ]?(\d\d?)(?:st|nd|rd|th)?(?:, ?|[-/ ])/;
 const TIME_PATTERN =
   /^(?:t|,? at |, ?| )(\d\d?)(?:[:.]?(\d\d)(?:[:.]?(\d\d)(?:[.,]\d+)?)?)? ?(?:([ap])\.?m\.?)? ?(?:(z|utc|gmt)|(?:utc|gmt)?([+-])(0\d|1[0-4]):?([0-5]\d)?)?$/;
 
@@ -57,27 +58,14 @@ function splitDate(text, dateFormat) {
       ? { yearText, ...dayAndMonth, timeText }
       : AMBIGUOUS_DATE;
   }
-  match = DAY_BEFORE_NAME_PATTERN.exec(text);
-  if (match) {
-    const [, day, monthName, yearText, timeText] = match;
-    return {
-      yearText,
-      month: findMonth(monthName),
-      day: Number(day),
-      timeText,
-    };
+  match = MONTH_NAME_PATTERN.exec(
+    text.replace(LEADING_MONTH_PATTERN, '$2 $1 '),
+  );
+  if (!match) {
+    return INVALID_DATE;
   }
-  match = NAME_BEFORE_DAY_PATTERN.exec(text);
-  if (match) {
-    const [, monthName, day, yearText, timeText] = match;
-    return {
-      yearText,
-      month: findMonth(monthName),
-      day: Number(day),
-      timeText,
-    };
-  }
-  return INVALID_DATE;
+  const [, day, monthName, yearText, timeText] = match;
+  return { yearText, month: findMonth(monthName), day: Number(day), timeText };
 }
 
 /** Returns `{ hour, minute, second, offset }` or null. `offset` is '' or has the form "+01:00". */

@@ -1,4 +1,3 @@
-import { throwIfAborted } from '../runtime/errors';
 import { filterIndexes } from './filter';
 import { getIndexesByKey } from './queryCache';
 import { getSearchIndex } from './search';
@@ -28,6 +27,5 @@ function* buildCaches(content, sort) {
 
 /** Does the slow part of queryEntries ahead of it, in time slices. Rejects with CANCELLED on abort. */
 export async function prepareQuery(content, sort, signal) {
-  throwIfAborted(signal);
   await runStepsInTimeSlices(buildCaches(content, sort), signal);
 }

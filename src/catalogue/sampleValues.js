@@ -31,8 +31,8 @@ export function findSampleValues({ entries, edits, removedKeys }) {
   }
 
   for (const entry of entries) {
-    if (!removedKeys.has(entry.key)) {
-      const entryEdits = edits.get(entry.key);
+    if (removedKeys.size === 0 || !removedKeys.has(entry.key)) {
+      const entryEdits = edits.size > 0 ? edits.get(entry.key) : undefined;
       takeSamplesOfKeys(entry, entryEdits, entry.metadata);
       takeSamplesOfKeys(entry, entryEdits, entryEdits);
       pendingKeys.forEach(key => takeSample(entry, entryEdits, key));

@@ -14,6 +14,16 @@ export function* forEachInSteps(items, visitItem) {
   }
 }
 
+export function* filterInSteps(items, predicate) {
+  const matchingItems = [];
+  yield* forEachInSteps(items, item => {
+    if (predicate(item)) {
+      matchingItems.push(item);
+    }
+  });
+  return matchingItems;
+}
+
 /** Runs the generator `steps` to its end and returns its result. */
 export function runSteps(steps) {
   let step = steps.next();
@@ -23,9 +33,10 @@ export function runSteps(steps) {
   return step.value;
 }
 
-/** Like runSteps, but yields to the event loop between time slices. Rejects with CANCELLED on abort. */
+/** Like runSteps, but yields to the event loop before each time slice. Rejects with CANCELLED on abort. */
 export async function runStepsInTimeSlices(steps, signal) {
   const timeSlicer = createTimeSlicer(signal);
+  await timeSlicer.yieldControl();
   let step = steps.next();
   while (!step.done) {
     if (timeSlicer.isExpired()) {

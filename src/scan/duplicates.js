@@ -9,6 +9,12 @@ import { hashFiles } from './verificationHashing';
 
 const getWastedBytes = group => group.sizeBytes * (group.entries.length - 1);
 
+function createFile(entry) {
+  // A conflicting hash is that of the file's latest content.
+  const sha256 = entry.conflictingHashes?.sha256 ?? entry.sha256;
+  return { entry, isCopy: false, sha256, failure: null };
+}
+
 /** Returns the `files` whose size another file shares, and the number whose size is unknown. */
 function* findCandidates({ entries, removedKeys }) {
   const entriesBySize = yield* groupItems(entries, entry =>
@@ -18,15 +24,12 @@ function* findCandidates({ entries, removedKeys }) {
   );
   const unknownSizeCount = entriesBySize.get('unknown')?.length ?? 0;
   entriesBySize.delete('unknown');
-  const sharedSizeEntries = Array.from(entriesBySize.values())
-    .filter(group => group.length > 1)
-    .flat();
 
   const files = [];
-  yield* forEachInSteps(sharedSizeEntries, entry => {
-    // A conflicting hash is the file's latest content.
-    const sha256 = entry.conflictingHashes?.sha256 ?? entry.sha256;
-    files.push({ entry, isCopy: false, sha256, failure: null });
+  yield* forEachInSteps(Array.from(entriesBySize.values()), group => {
+    if (group.length > 1) {
+      group.forEach(entry => files.push(createFile(entry)));
+    }
   });
   return { files, unknownSizeCount };
 }

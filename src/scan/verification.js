@@ -6,10 +6,10 @@ import {
 } from '../catalogue/verificationReasons';
 import { forEachConcurrently } from '../runtime/concurrency';
 import { ErrorCode } from '../runtime/errors';
+import { forEachInTimeSlices } from './iteration';
 import { isInsideAny, listEntries } from './listEntries';
 import { listPickedFiles } from './listPickedFiles';
 import { createProgress } from './progress';
-import { FILE_SYSTEM_CONCURRENCY } from './sourceAccess';
 import { hashFiles } from './verificationHashing';
 
 export { VERIFICATION_STATUSES, VerificationReason };
@@ -57,19 +57,17 @@ async function listCopy({
   };
 }
 
-/** On a phone one file has a different URI under each pick, and `getFileIdentity` tells them equal. */
-async function findFileIdentities(fileSystem, entries) {
-  const identities = [];
-  await forEachConcurrently(
+/** On a phone one file has a different URI under each pick, but a single identity. */
+function forEachFileIdentity(fileSystem, entries, visitIdentity) {
+  return forEachConcurrently(
     entries.filter(entry => !entry.isDirectory),
-    { concurrency: FILE_SYSTEM_CONCURRENCY },
+    { concurrency: 1 },
     async ({ uri }) => {
       // A file whose access has lapsed has no identity, and cannot be hashed either.
       const identity = await fileSystem.getFileIdentity?.(uri).catch(() => uri);
-      identities.push(identity ?? uri);
+      visitIdentity(identity ?? uri);
     },
   );
-  return identities;
 }
 
 async function isOwnSourceOf(options, copyEntries) {
@@ -78,11 +76,15 @@ async function isOwnSourceOf(options, copyEntries) {
     return true;
   }
   const { fileSystem } = services;
-  const listIdentities = new Set(
-    await findFileIdentities(fileSystem, content.entries),
+  const listIdentities = new Set();
+  let hasSharedFile = false;
+  await forEachFileIdentity(fileSystem, content.entries, identity =>
+    listIdentities.add(identity),
   );
-  const copyIdentities = await findFileIdentities(fileSystem, copyEntries);
-  return copyIdentities.some(identity => listIdentities.has(identity));
+  await forEachFileIdentity(fileSystem, copyEntries, identity => {
+    hasSharedFile ||= listIdentities.has(identity);
+  });
+  return hasSharedFile;
 }
 
 /** Returns a function that gives `reason` for an entry below a directory that `entries` could not list, and otherwise `fallbackReason`. */
@@ -162,6 +164,10 @@ async function runVerification(options) {
     ),
   });
 
+  let removedCount = 0;
+  await forEachInTimeSlices(entries, entry => {
+    removedCount += Number(removedKeys.has(entry.key));
+  });
   const counts = countStatuses(results);
   const isComplete =
     counts.unchecked === 0 && stopReason === null && !isPartialList;
@@ -175,7 +181,7 @@ async function runVerification(options) {
     exclusions: {
       subdirectories: hasSkippedSubdirectories(options, copyEntries),
       kindFilter: catalogue.kindFilter,
-      removedCount: entries.filter(entry => removedKeys.has(entry.key)).length,
+      removedCount,
       isPartialList,
       isCancelled:
         stopReason === 'cancelled' ||

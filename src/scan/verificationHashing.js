@@ -3,6 +3,7 @@ import { VerificationReason } from '../catalogue/verificationReasons';
 import { forEachConcurrently } from '../runtime/concurrency';
 import { isCancellation, throwIfAborted } from '../runtime/errors';
 import { raceWithAbort } from './cancellation';
+import { forEachInTimeSlices } from './iteration';
 import { checkMediaRedaction, isRedactable } from './mediaAccess';
 
 const HASH_CONCURRENCY = 4;
@@ -52,22 +53,24 @@ function createHashReader({ services, catalogue, signal }, isRedacting) {
   };
 }
 
-async function hashSequences(sequences, files, options) {
+async function hashSequences(sequences, options) {
   const { services, signal, progress, confirmMediaAccess } = options;
+  const entries = [];
+  let totalBytes = 0;
+  await forEachInTimeSlices(sequences, sequence =>
+    sequence.forEach(({ entry }) => {
+      entries.push(entry);
+      totalBytes += entry.sizeBytes ?? 0;
+    }),
+  );
   const isRedacting = await checkMediaRedaction({
     photoPermission: services.photoPermission,
-    entries: files.map(file => file.entry),
+    entries,
     confirmMediaAccess: confirmMediaAccess ?? (async () => false),
   });
   const readHash = createHashReader(options, isRedacting);
 
-  progress.startPhase('hashing', {
-    totalCount: files.length,
-    totalBytes: files.reduce(
-      (total, file) => total + (file.entry.sizeBytes ?? 0),
-      0,
-    ),
-  });
+  progress.startPhase('hashing', { totalCount: entries.length, totalBytes });
   await forEachConcurrently(
     sequences,
     { concurrency: HASH_CONCURRENCY, signal },
@@ -103,10 +106,7 @@ export async function hashFiles(sequences, options) {
   const { signal } = options;
   try {
     throwIfAborted(signal);
-    await raceWithAbort(
-      hashSequences(sequences, sequences.flat(), options),
-      signal,
-    );
+    await raceWithAbort(hashSequences(sequences, options), signal);
   } catch (error) {
     if (!isCancellation(error)) {
       throw error;
