@@ -1,7 +1,7 @@
 // Steps through the app's own screens, shared by the tests, screenshots and benchmarks.
 const { pickSampleDirectory } = require('./support');
 
-const LONG_TASK_TIMEOUT_MS = 180000;
+const TASK_TIMEOUT_MS = 60000;
 
 /** Screens lower in the stack stay in the document, hidden from the accessibility tree. */
 function getControl(page, role, name) {
@@ -22,12 +22,12 @@ function waitForText(page, text) {
     .getByText(text)
     .filter({ visible: true })
     .last()
-    .waitFor({ timeout: LONG_TASK_TIMEOUT_MS });
+    .waitFor({ timeout: TASK_TIMEOUT_MS });
 }
 
 function waitForCatalogue(page) {
   return getControl(page, 'button', 'Rescan').waitFor({
-    timeout: LONG_TASK_TIMEOUT_MS,
+    timeout: TASK_TIMEOUT_MS,
   });
 }
 

@@ -9,7 +9,7 @@ module.exports = [
       await capture('catalogue-table');
       await page
         .getByTestId('table')
-        .evaluate(table => table.scroll({ x: 200 }));
+        .evaluate(table => (table.scrollLeft = 200));
       await capture('catalogue-table-scrolled');
       await app.tapButton(page, 'More');
       await capture('catalogue-actions');

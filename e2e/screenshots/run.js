@@ -7,12 +7,13 @@ const { SCENARIOS, waitUntilSettled } = require('./scenarios');
 async function captureScenario(
   browser,
   url,
-  { options, run },
+  { name, options, run },
   outputDirectory,
 ) {
   const { page, problems } = await openApp(browser, {
     url,
     deviceScaleFactor: 2,
+    reducedMotion: 'reduce',
     ...options,
   });
   try {
@@ -27,6 +28,9 @@ async function captureScenario(
     });
   } catch (error) {
     problems.push(error.stack);
+    await page.screenshot({
+      path: path.join(outputDirectory, `failed ${name}.png`),
+    });
   }
   await page.context().close();
   return problems;

@@ -132,10 +132,7 @@ export const FORMAT_ICONS = {
   sha256: 'pound-box-outline',
 };
 
-export const HAS_NATIVE_DRIVER = Platform.select({
-  native: true,
-  default: false,
-});
+export const HAS_NATIVE_DRIVER = ['android', 'ios'].includes(Platform.OS);
 
 /** For text inputs whose container shows the focus. */
 export const NO_OUTLINE = { outlineStyle: 'solid', outlineWidth: 0 };

@@ -3,30 +3,38 @@ import { layoutStyles } from '../theme';
 import { Text } from './Text';
 
 const EXTENSION_PATTERN = /^(.*\S)(\.\w{1,8})$/;
+const LAST_SEPARATOR_PATTERN = /^.*[\s_-]/;
 
-/** One line that shortens the stem and never the extension. */
-export function FileName({ name, variant = 'bodyStrong', color }) {
+/** Breaks after the last separator that fits and leaves the line half full, or else at `lineLength`. */
+function getFirstLine(stem, lineLength) {
+  const fittingText = [...stem]
+    .slice(0, Math.min(lineLength, stem.length - 1))
+    .join('');
+  const [words = ''] = LAST_SEPARATOR_PATTERN.exec(fittingText) ?? [];
+  return words.length * 2 >= lineLength ? words : fittingText;
+}
+
+/** Shortens the stem and never the extension. A name longer than `lineLength` characters takes two lines. */
+export function FileName({
+  name,
+  lineLength = Infinity,
+  variant = 'bodyStrong',
+}) {
   const [, stem = name, extension] = EXTENSION_PATTERN.exec(name) ?? [];
+  const firstLine =
+    name.length > lineLength ? getFirstLine(stem, lineLength) : '';
+  const lineProps = { variant, numberOfLines: 1, ellipsizeMode: 'middle' };
   return (
-    <View style={styles.line}>
-      <Text
-        variant={variant}
-        color={color}
-        numberOfLines={1}
-        ellipsizeMode="middle"
-        style={layoutStyles.shrink}
-      >
-        {stem}
-      </Text>
-      {extension && (
-        <Text variant={variant} color={color}>
-          {extension}
+    <View style={layoutStyles.shrink}>
+      {firstLine !== '' && <Text {...lineProps}>{firstLine}</Text>}
+      <View style={styles.lastLine}>
+        <Text {...lineProps} style={layoutStyles.shrink}>
+          {stem.slice(firstLine.length)}
         </Text>
-      )}
+        {extension && <Text variant={variant}>{extension}</Text>}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexShrink: 1 },
-});
+const styles = StyleSheet.create({ lastLine: { flexDirection: 'row' } });

@@ -59,7 +59,6 @@ export function createEditingStrings({
       next: 'Next row',
       noValue: 'None',
       note: 'Edits change this list, never the file. They are saved as you type.',
-      placeholder: 'Add',
       previous: 'Previous row',
       revert: 'Revert',
       unreadable: 'Could not be read',
@@ -71,6 +70,8 @@ export function createEditingStrings({
         cancelLabel: 'Keep editing',
         isDestructive: true,
       },
+      formatPlaceholder: label =>
+        `Add ${/^[A-Z]{2}/.test(label) ? label : label.replace(/(^|\/)[A-Z]/g, initial => initial.toLowerCase())}`,
       formatPosition: (position, count) =>
         `${formatInteger(position)} of ${formatInteger(count)}`,
       formatReadOnlyLabel: (label, text) =>
@@ -83,7 +84,7 @@ export function createEditingStrings({
     columns: {
       title: 'Columns',
       compute: 'Compute',
-      hashesDetail: 'MD5 and SHA-256. Makes the scan slower.',
+      hashesDetail: 'MD5 and SHA-256. Slower to scan.',
       hideEmpty: 'Hide empty columns',
       includeHashes: 'Include hashes',
       moveDown: 'Move down',

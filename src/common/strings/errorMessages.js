@@ -22,6 +22,7 @@ const ERROR_MESSAGES = {
 const WARNING_REASONS = {
   [ErrorCode.NOT_FOUND]: 'It was gone when the scan reached it.',
   [ErrorCode.ACCESS_DENIED]: 'FileTally was not allowed to open it.',
+  [ErrorCode.IO_FAILED]: 'The storage reported an error.',
   [ErrorCode.NOT_DOWNLOADED]: 'It is in the cloud, not on this device.',
 };
 

@@ -9,8 +9,8 @@ export function createExportStrings({ formatCount, formatInteger }) {
         'To open the list in Excel, the Excel format is safer: it keeps leading zeros and dates exact.',
       format: 'Format',
       formats: {
-        xlsx: { title: 'Excel', detail: '.xlsx, with pictures' },
-        csv: { title: 'CSV', detail: '.csv, plain text' },
+        xlsx: { title: 'Excel', detail: '.xlsx workbook' },
+        csv: { title: 'CSV', detail: '.csv plain text' },
         sha256: { title: 'Checksums', detail: '.sha256 file' },
       },
       noRows:

@@ -16,7 +16,7 @@ const STATUS_DETAILS = {
 };
 const REASON_DETAILS = {
   [VerificationReason.CONTENT_DIFFERS]: 'Same size, different content',
-  [VerificationReason.CANCELLED]: 'The check was cancelled first',
+  [VerificationReason.CANCELLED]: 'Check cancelled',
   [VerificationReason.LIMIT_REACHED]: 'Past the row limit',
   [VerificationReason.COPY_UNREADABLE]: 'Could not be read in the copy',
   [VerificationReason.SOURCE_UNREADABLE]: 'The original could not be read',

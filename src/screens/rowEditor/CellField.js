@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useApp } from '../../common/AppContext';
 import { getCellText } from '../../common/cellText';
@@ -28,7 +28,8 @@ function getInputMode(column) {
 }
 
 export function CellField(fieldProps) {
-  const { column } = fieldProps;
+  const { column, onReveal } = fieldProps;
+  const fieldRef = useRef(null);
   const styles = useStyles();
   const colors = useColors();
   const { strings } = useApp();
@@ -38,6 +39,8 @@ export function CellField(fieldProps) {
 
   return (
     <View
+      ref={fieldRef}
+      onLayout={() => isFocused && onReveal(fieldRef.current)}
       style={[
         styles.field,
         isEdited && styles.editedField,
@@ -55,7 +58,7 @@ export function CellField(fieldProps) {
         <TextInput
           aria-label={column.label}
           value={text}
-          placeholder={strings.rowEditor.placeholder}
+          placeholder={strings.rowEditor.formatPlaceholder(column.label)}
           placeholderTextColor={colors.secondaryText}
           inputMode={getInputMode(column)}
           multiline={column.type === 'text'}

@@ -12,6 +12,7 @@ import { useConfirm } from '../../common/components/Sheet';
 import { CellField, ReadOnlyField } from './CellField';
 import { EntryHeader } from './EntryHeader';
 import { getFieldGroups } from './fieldGroups';
+import { useRevealView } from './useRevealView';
 
 export function RowEditorScreen({ navigation, route }) {
   const { catalogueId, entryKey } = route.params;
@@ -28,6 +29,7 @@ export function RowEditorScreen({ navigation, route }) {
   const [unsavedKeys, setUnsavedKeys] = useState([]);
   const entry = entries[index] ?? content.entriesByKey.get(entryKey);
   const entryEdits = content.edits.get(entry.key);
+  const { scrollProps, revealView } = useRevealView();
   const hasUnsavedText = unsavedKeys.length > 0;
 
   const reportUnsaved = useCallback((columnKey, isUnsaved) => {
@@ -82,14 +84,17 @@ export function RowEditorScreen({ navigation, route }) {
         </>
       }
     >
-      <ScrollBody key={entry.key}>
+      <ScrollBody {...scrollProps}>
         <EntryHeader
           catalogueId={catalogueId}
           entry={entry}
           entryEdits={entryEdits}
         />
         {getFieldGroups(entry.kind).map(({ group, columns }) => (
-          <Section key={group} title={strings.rowEditor.groups[group]}>
+          <Section
+            key={`${entry.key}/${group}`}
+            title={strings.rowEditor.groups[group]}
+          >
             <Card>
               {columns.map(column =>
                 column.isReadOnly ? (
@@ -104,6 +109,7 @@ export function RowEditorScreen({ navigation, route }) {
                     key={column.key}
                     {...{ catalogueId, entry, entryEdits, column }}
                     onUnsavedChange={reportUnsaved}
+                    onReveal={revealView}
                   />
                 ),
               )}

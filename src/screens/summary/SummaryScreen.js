@@ -174,7 +174,10 @@ export function SummaryScreen({ navigation, route }) {
                       accessible
                       leading={<KindIcon kind="directory" />}
                       title={relativePath}
-                      detail={`${strings.common.formatFileCount(fileCount)} · ${formatter.formatSize(sizeBytes)}`}
+                      detail={strings.common.formatFileCount(fileCount)}
+                      trailing={
+                        <Figure>{formatter.formatSize(sizeBytes)}</Figure>
+                      }
                     />
                   ),
                 )}

@@ -50,7 +50,11 @@ export const TableRow = memo(function EntryRow({
                 <ChoiceIcon isSelected={isSelected} />
               )}
               <Thumbnail catalogueId={thumbnailGroupId} entry={entry} />
-              <FileName name={name} variant="label" />
+              <FileName
+                name={name}
+                variant="label"
+                lineLength={layout.nameLineLength}
+              />
               <EntryMarks entry={entry} entryEdits={entryEdits} />
             </Animated.View>
             <View style={{ width: cells[0]?.left }} />

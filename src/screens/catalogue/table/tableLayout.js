@@ -2,9 +2,12 @@ import { getColumnWidth } from '../../../common/columnWidths';
 
 const NAME_WIDTH_SHARE = 0.5;
 const MAX_NAME_WIDTH = 300;
-const ROW_PADDING = 32;
-const HEADER_PADDING = 24;
-const LINE_HEIGHT = 20;
+// The padding and thumbnail beside a name.
+const NAME_DECORATION_WIDTH = 68;
+const CHARACTER_WIDTH = 7.8;
+const ROW_PADDING = 16;
+const HEADER_PADDING = 26;
+const LINE_HEIGHT = 18;
 
 /** Rows are re-rendered with other columns once per this many scrolled points. */
 export const SCROLL_STEP = 240;
@@ -34,9 +37,12 @@ export function createTableLayout({
   return {
     cells,
     nameWidth,
+    nameLineLength: Math.floor(
+      (nameWidth - NAME_DECORATION_WIDTH) / (CHARACTER_WIDTH * fontScale),
+    ),
     viewportWidth,
     width: nameWidth + scrollingWidth,
-    rowHeight: Math.round(ROW_PADDING + LINE_HEIGHT * fontScale),
+    rowHeight: Math.round(ROW_PADDING + 2 * LINE_HEIGHT * fontScale),
     headerHeight: Math.round(HEADER_PADDING + LINE_HEIGHT * fontScale),
   };
 }
