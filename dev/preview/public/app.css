@@ -16,6 +16,11 @@ body {
   scrollbar-width: none;
 }
 
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* An iframe has no safe area, so the device's insets replace the env() values. */
 [style*='env(safe-area-inset-top)'] {
   padding: var(--inset-top) var(--inset-right) var(--inset-bottom)
