@@ -20,6 +20,15 @@ test('a partial list is marked', () => {
   expect(getExportFileName(catalogue, 'xlsx')).toBe('Holiday (partial).xlsx');
 });
 
+test('a partial list that has lost its source is still marked', () => {
+  const catalogue = {
+    name: 'Holiday',
+    status: 'error',
+    partialReason: 'interrupted',
+  };
+  expect(getExportFileName(catalogue, 'xlsx')).toBe('Holiday (partial).xlsx');
+});
+
 test.each(['写', '📷'])('80 × %s is cut to fit 255 bytes', character => {
   const catalogue = { name: character.repeat(80), status: 'partial' };
   const fileName = getExportFileName(catalogue, 'sha256');

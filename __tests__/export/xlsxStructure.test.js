@@ -130,7 +130,7 @@ describe.each(Object.keys(REQUESTS))('a workbook with %s', requestName => {
     const [cellStyles] = readElements('xl/styles.xml', 'cellXfs');
     const stringCount = readElements('xl/sharedStrings.xml', 'si').length;
     for (const cell of readElements(SHEET_PATH, 'c')) {
-      const { s: styleId, t: cellType } = getAttributes(cell);
+      const { s: styleId = 0, t: cellType } = getAttributes(cell);
       expect(Number(styleId)).toBeLessThan(cellStyles.childNodes.length);
       expect(Number(cell.textContent)).toBeLessThan(
         cellType === 's' ? stringCount : Infinity,

@@ -29,7 +29,8 @@ export function createFileName(name, extension, suffix = '') {
   return `${baseName || DEFAULT_BASE_NAME}${suffix}.${extension}`;
 }
 
-export function getExportFileName(catalogue, format) {
-  const suffix = catalogue.status === 'partial' ? ' (partial)' : '';
-  return createFileName(catalogue.name, format, suffix);
+export function getExportFileName({ name, status, partialReason }, format) {
+  // A partial list that loses its source has the status 'error' and keeps its reason.
+  const isPartial = status === 'partial' || Boolean(partialReason);
+  return createFileName(name, format, isPartial ? ' (partial)' : '');
 }
