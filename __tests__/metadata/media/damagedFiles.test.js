@@ -79,3 +79,18 @@ describe.each(SAMPLES)('%s', (name, { bytes }) => {
     await fc.assert(property, FUZZ_OPTIONS);
   });
 });
+
+test('a Matroska file that ends inside a track gives no default values', async () => {
+  const { bytes } = MEDIA_SAMPLES['h264.mkv'];
+  const truncated = bytes.subarray(0, bytes.indexOf('A_AAC') + 10);
+  expect(await readFixture(truncated)).not.toHaveProperty('audioSampleRate');
+});
+
+test('a Matroska file that ends inside its application name leaves it blank', async () => {
+  const { bytes } = MEDIA_SAMPLES['h264.mkv'];
+  const truncated = bytes.subarray(
+    0,
+    bytes.indexOf('WA\x8dLavf', 0, 'latin1') + 5,
+  );
+  expect(await readFixture(truncated)).toEqual({});
+});

@@ -15,6 +15,7 @@ const ElementId = {
   INFO: 0x1549a966,
   DURATION: 0x4489,
   WRITING_APP: 0x5741,
+  TRACKS: 0x1654ae6b,
   CLUSTER: 0x1f43b675,
 };
 const MAX_HEADER_BYTES = 12;
@@ -46,7 +47,8 @@ async function listElements(rangeReader, parent, stopId) {
     );
     const end = Math.min(contentStart + size, parent.end);
     const id = parseUnsigned(header.subarray(0, idLength));
-    elements.push({ id, start, contentStart, end });
+    const isTruncated = contentStart + size > parent.end;
+    elements.push({ id, start, contentStart, end, isTruncated });
     start = end;
   }
   return elements;
@@ -90,7 +92,11 @@ async function readLayout(rangeReader) {
   const segment = { ...file, contentStart };
   const elements = await listElements(rangeReader, segment, ElementId.CLUSTER);
   const getElement = id => elements.find(element => element.id === id);
-  const clusterOffset = getElement(ElementId.CLUSTER)?.start ?? file.end;
+  const tracks = getElement(ElementId.TRACKS);
+  // The library gives a track that is cut short default values, so the header ends before it.
+  const headerEnd = tracks?.isTruncated
+    ? tracks.start
+    : (getElement(ElementId.CLUSTER)?.start ?? file.end);
   const seekHead = getElement(ElementId.SEEK_HEAD);
   const info = getElement(ElementId.INFO);
   const duration = await findElement(rangeReader, info, ElementId.DURATION);
@@ -100,19 +106,21 @@ async function readLayout(rangeReader) {
     ElementId.WRITING_APP,
   );
   return {
-    clusterOffset,
+    headerEnd,
     hasDuration:
       duration !== undefined &&
       parseUnsigned(await readContent(rangeReader, duration)) > 0,
     hasTrailingElements:
       seekHead !== undefined &&
+      getElement(ElementId.CLUSTER) !== undefined &&
       (await hasSeekEntryAfter(
         rangeReader,
         seekHead,
-        clusterOffset - contentStart,
+        headerEnd - contentStart,
       )),
     writingApplication:
-      application && decodeUtf8(await readContent(rangeReader, application)),
+      application?.isTruncated === false &&
+      decodeUtf8(await readContent(rangeReader, application)),
   };
 }
 
@@ -120,14 +128,14 @@ async function omitClusters(rangeReader, layout) {
   if (layout.hasDuration && layout.hasTrailingElements) {
     return rangeReader;
   }
-  const { clusterOffset, hasDuration } = layout;
+  const { headerEnd, hasDuration } = layout;
   const end = rangeReader.sizeBytes;
   // Without a stated duration, the library takes it from the last timestamps.
   const start = hasDuration
     ? null
-    : await findFinalUnits(rangeReader, CLUSTER_START_PATTERN, clusterOffset);
+    : await findFinalUnits(rangeReader, CLUSTER_START_PATTERN, headerEnd);
   return joinRanges(rangeReader, [
-    { start: 0, end: clusterOffset },
+    { start: 0, end: headerEnd },
     { start: start ?? end, end },
   ]);
 }
@@ -142,7 +150,7 @@ export async function readMatroska(rangeReader, metadata) {
   const streamValues = getStreamValues(result);
   const isVideo = result.format.hasVideo;
   if (layout !== undefined && !isVideo && result.tracks.length === 1) {
-    const clusterBits = (rangeReader.sizeBytes - layout.clusterOffset) * 8;
+    const clusterBits = (rangeReader.sizeBytes - layout.headerEnd) * 8;
     streamValues.audioBitRate =
       clusterBits / streamValues.durationSeconds / 1000;
   }
@@ -151,7 +159,7 @@ export async function readMatroska(rangeReader, metadata) {
     fillBlanks(metadata, { creatorApplication: layout?.writingApplication });
   }
   fillBlanks(metadata, getTagValues(result, result.tracks));
-  if (!isVideo) {
+  if (!isVideo && result.format.hasAudio) {
     fillBlanks(metadata, { audioEncoder: layout?.writingApplication });
   }
 }
