@@ -1,5 +1,5 @@
 // Steps through the app's own screens, shared by the tests, screenshots and benchmarks.
-const { pickSampleDirectory } = require('./support');
+const { acceptDownload, pickSampleDirectory } = require('./support');
 
 const TASK_TIMEOUT_MS = 60000;
 
@@ -15,6 +15,7 @@ const fillField = (page, name, text) =>
   getControl(page, 'textbox', name).fill(text);
 const searchRows = (page, text) =>
   getControl(page, 'searchbox', 'Search').fill(text);
+const tapExport = page => tapButton(page, /^Export [\d,]+ rows?$/);
 const goBack = page => tapButton(page, 'Back');
 
 function waitForText(page, text) {
@@ -95,7 +96,28 @@ async function chooseAction(page, name) {
   await tapButton(page, name);
 }
 
+/** From the table, exports the shown rows and resolves to the downloaded `{ fileName, bytes }`. */
+async function exportCatalogue(page, formatLabel, { includeThumbnails } = {}) {
+  await tapButton(page, 'Export');
+  await tapRadio(page, formatLabel);
+  if (includeThumbnails) {
+    await tapSwitch(page, 'Thumbnails');
+  }
+  await tapExport(page);
+  return acceptDownload(page, { timeout: TASK_TIMEOUT_MS });
+}
+
+async function checkCopy(page, directoryPath) {
+  await chooseAction(page, 'Check a copy');
+  await tapButton(page, 'Pick the copy’s folder');
+  await pickSampleDirectory(page, directoryPath);
+  await waitForText(page, /identical by SHA-256/);
+}
+
 module.exports = {
+  checkCopy,
+  exportCatalogue,
+  tapExport,
   chooseAction,
   createCatalogue,
   createLisbonCatalogue,

@@ -48,7 +48,8 @@ module.exports = [
       await device.dragByTouch(app.getControl(page, 'button', 'Move Size'), {
         deltaY: 130,
         holdMs: 600,
-        onBeforeRelease: () => capture('columns-dragging'),
+        onBeforeRelease: () =>
+          capture('columns-dragging', { isTransient: true }),
       });
       await capture('columns-custom');
       await app.tapButton(page, 'Move Kind');

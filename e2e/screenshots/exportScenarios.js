@@ -1,8 +1,6 @@
 const app = require('../flows');
 const device = require('../support');
 
-const EXPORT_ACTION = /^Export [\d,]+ rows?$/;
-
 module.exports = [
   {
     name: 'export',
@@ -17,7 +15,7 @@ module.exports = [
       await app.tapSwitch(page, 'Thumbnails');
       await capture('export-excel');
       await device.setConditions(page, { isDiskFull: true });
-      await app.tapButton(page, EXPORT_ACTION);
+      await app.tapExport(page);
       await app.waitForText(page, /^The export failed/);
       await capture('export-failed');
       await device.setConditions(page, {
@@ -38,12 +36,13 @@ module.exports = [
   },
   {
     name: 'export of many images',
+    isScreenshotOnly: true,
     options: { conditions: { hasManyImages: true } },
     async run(page, capture) {
       await app.createCatalogue(page, 'Time-lapse');
       await app.tapButton(page, 'Export');
       await app.tapSwitch(page, 'Thumbnails');
-      await app.tapButton(page, EXPORT_ACTION);
+      await app.tapExport(page);
       await capture('export-image-limit');
       await app.tapButton(page, 'Continue');
       await app.waitForText(page, /^\d{3} of 2,000$/);

@@ -32,6 +32,7 @@ module.exports = [
   },
   {
     name: 'scanning',
+    isScreenshotOnly: true,
     options: {
       conditions: { pausedOperations: ['readRange', 'computeHashes'] },
     },
@@ -84,6 +85,7 @@ module.exports = [
   },
   {
     name: 'scanning past the limit',
+    isScreenshotOnly: true,
     options: { conditions: { hasManyFiles: true } },
     async run(page, capture) {
       await app.pickDirectory(page, 'Archive');

@@ -1,5 +1,6 @@
 // A scenario is `{ name, options, run }`. `options` go to `openApp`, and
 // `run(page, capture)` calls `capture(stateName)` at each state that it reaches.
+// The accessibility tests skip scenarios with `isScreenshotOnly`, which are slow or add no element.
 // A state that ends by itself is captured with `{ isTransient: true }`.
 const SETTLE_DELAY_MS = 700;
 

@@ -7,6 +7,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useApp } from '../common/AppContext';
+import { useDismissSheet } from '../common/components/SheetProvider';
 import { useShowToast } from '../common/components/Toast';
 import { layoutStyles, useColors } from '../common/theme';
 import { CatalogueScreen } from './catalogue/CatalogueScreen';
@@ -36,6 +37,7 @@ const BUSY_ROUTE_NAMES = [
 function useDroppedFiles(navigationRef) {
   const { services, strings } = useApp();
   const showToast = useShowToast();
+  const dismissSheet = useDismissSheet();
   useEffect(
     () =>
       services.dropSource.addDropListener(source => {
@@ -46,6 +48,7 @@ function useDroppedFiles(navigationRef) {
           });
           return;
         }
+        dismissSheet();
         const [homeRoute] = navigationRef.getRootState().routes;
         navigationRef.reset({
           index: 1,
@@ -55,7 +58,7 @@ function useDroppedFiles(navigationRef) {
           ],
         });
       }),
-    [services, strings, navigationRef, showToast],
+    [services, strings, navigationRef, showToast, dismissSheet],
   );
 }
 

@@ -1,46 +1,43 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { layoutStyles, spacing } from '../theme';
+import { FigureLayout } from './FigureLayout';
 import { Illustration } from './Illustration';
-import { ScrollBody } from './Screen';
 import { Text } from './Text';
+
+const MIN_TALL_HEIGHT = 700;
 
 /** An illustrated empty or error state. `children` are its actions. */
 export function EmptyState({ title, message, badgeIcon, tone, children }) {
+  const isLarge = useWindowDimensions().height >= MIN_TALL_HEIGHT && !badgeIcon;
+  useAnnouncement(tone === 'error' && `${title}. ${message}`);
   return (
-    <ScrollBody isCentered>
-      <View style={styles.content}>
+    <FigureLayout
+      figure={
         <Illustration
-          width={badgeIcon ? 160 : 220}
+          width={isLarge ? 220 : 150}
           badgeIcon={badgeIcon}
           tone={tone}
         />
-        <Text
-          role="heading"
-          aria-level={2}
-          variant={badgeIcon ? 'heading' : 'title'}
-          color="heading"
-          style={[layoutStyles.centeredText, styles.title]}
-        >
-          {title}
-        </Text>
-        <Text color="secondaryText" style={layoutStyles.centeredText}>
-          {message}
-        </Text>
-        <View style={styles.actions}>{children}</View>
-      </View>
-    </ScrollBody>
+      }
+    >
+      <Text
+        role="heading"
+        aria-level={2}
+        variant={badgeIcon ? 'heading' : 'title'}
+        color="heading"
+        style={layoutStyles.centeredText}
+      >
+        {title}
+      </Text>
+      <Text color="secondaryText" style={layoutStyles.centeredText}>
+        {message}
+      </Text>
+      <View style={styles.actions}>{children}</View>
+    </FigureLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    width: '100%',
-    maxWidth: 420,
-    alignSelf: 'center',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.sm,
-  },
-  title: { marginTop: spacing.sm },
-  actions: { alignSelf: 'stretch', gap: spacing.md, marginTop: spacing.md },
+  actions: { gap: spacing.md, marginTop: spacing.md },
 });

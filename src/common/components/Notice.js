@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { MIN_TOUCH_SIZE, radius, spacing, useColors } from '../theme';
 import { TextButton } from './Button';
 import { Icon } from './Icon';
@@ -14,6 +15,7 @@ export const TONE_ICONS = {
 /** An inline message with an optional `action`, `{ label, onPress }`. */
 export function Notice({ tone = 'warning', message, action }) {
   const colors = useColors();
+  useAnnouncement(tone === 'error' && message);
   return (
     <View
       style={[styles.notice, { backgroundColor: colors[`${tone}Surface`] }]}

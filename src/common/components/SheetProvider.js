@@ -3,6 +3,7 @@ import {
   useCallback,
   useContext,
   useEffect,
+  useMemo,
   useRef,
   useState,
 } from 'react';
@@ -129,8 +130,13 @@ export function SheetProvider({ children }) {
     return closeSheet;
   }, []);
 
+  const sheetActions = useMemo(
+    () => ({ openSheet, dismissSheet: () => closeCurrentSheetRef.current?.() }),
+    [openSheet],
+  );
+
   return (
-    <SheetContext value={openSheet}>
+    <SheetContext value={sheetActions}>
       <View
         aria-hidden={sheet !== null}
         collapsable={false}
@@ -153,7 +159,7 @@ export function SheetProvider({ children }) {
  * when the calling component unmounts.
  */
 export function useShowSheet() {
-  const openSheet = useContext(SheetContext);
+  const { openSheet } = useContext(SheetContext);
   const closeSheetRef = useRef(null);
   useEffect(() => () => closeSheetRef.current?.(), []);
   return useCallback(
@@ -163,6 +169,11 @@ export function useShowSheet() {
       }),
     [openSheet],
   );
+}
+
+/** Returns a function that dismisses the open sheet, if there is one. */
+export function useDismissSheet() {
+  return useContext(SheetContext).dismissSheet;
 }
 
 const useStyles = createStylesHook(colors => ({

@@ -1,13 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { isCancellation } from '../../runtime/errors';
 import { useApp } from '../AppContext';
+import { useIsLandscapePhone } from '../hooks/useIsLandscapePhone';
 import { useStopConfirmation } from '../hooks/useStopConfirmation';
 import { useTask } from '../hooks/useTask';
 import { layoutStyles } from '../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { ProgressPanel } from './ProgressPanel';
-import { Screen, ScrollBody } from './Screen';
+import { Screen } from './Screen';
 import { StatisticsCard } from './StatisticsCard';
 import { Caption } from './Text';
 
@@ -20,11 +21,13 @@ export function TaskScreen({
   text,
   getPhaseTitle,
   getStatistics,
+  canRetry = true,
   performTask,
   onFinish,
 }) {
   const { strings } = useApp();
   const task = useTask();
+  const isLandscapePhone = useIsLandscapePhone();
   const [result, setResult] = useState(undefined);
   const [error, setError] = useState(null);
   useStopConfirmation(task, text.stopPrompt);
@@ -58,11 +61,13 @@ export function TaskScreen({
           title={text.failedTitle}
           message={strings.getErrorMessage(error.code)}
         >
-          <Button
-            icon="refresh"
-            label={strings.common.retry}
-            onPress={startTask}
-          />
+          {canRetry && (
+            <Button
+              icon="refresh"
+              label={strings.common.retry}
+              onPress={startTask}
+            />
+          )}
         </EmptyState>
       </Screen>
     );
@@ -80,23 +85,26 @@ export function TaskScreen({
             disabled={task.isCancelling}
             onPress={task.cancelTask}
           />
-          <Caption style={layoutStyles.centeredText}>{text.cancelNote}</Caption>
+          {!isLandscapePhone && (
+            <Caption style={layoutStyles.centeredText}>
+              {text.cancelNote}
+            </Caption>
+          )}
         </>
       }
     >
-      <ScrollBody isCentered>
-        <ProgressPanel
-          title={
-            task.isCancelling
-              ? strings.common.stopping
-              : getPhaseTitle(task.progress.phase ?? 'listing')
-          }
-          progress={task.progress}
-        />
+      <ProgressPanel
+        title={
+          task.isCancelling
+            ? strings.common.stopping
+            : getPhaseTitle(task.progress.phase ?? 'listing')
+        }
+        progress={task.progress}
+      >
         {getStatistics && (
           <StatisticsCard statistics={getStatistics(task.progress)} />
         )}
-      </ScrollBody>
+      </ProgressPanel>
     </Screen>
   );
 }

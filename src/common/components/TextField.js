@@ -1,5 +1,6 @@
 import { TextInput } from '@react-native-material/core';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import {
   createStylesHook,
   MAX_FONT_SCALE,
@@ -11,6 +12,7 @@ import { Section } from './Card';
 import { Caption } from './Text';
 
 export function FieldError({ children, style }) {
+  useAnnouncement(children);
   return (
     <Caption role="alert" color="error" style={style}>
       {children}

@@ -72,8 +72,8 @@ export function createEditingStrings({
       },
       formatPlaceholder: label =>
         `Add ${/^[A-Z]{2}/.test(label) ? label : label.replace(/(^|\/)[A-Z]/g, initial => initial.toLowerCase())}`,
-      formatPosition: (position, count) =>
-        `${formatInteger(position)} of ${formatInteger(count)}`,
+      formatPosition: (position, count, name) =>
+        `${formatInteger(position)} of ${formatInteger(count)} · ${name}`,
       formatReadOnlyLabel: (label, text) =>
         `${label}, read only, ${text || 'none'}`,
       formatRevertLabel: label => `Revert ${label}`,

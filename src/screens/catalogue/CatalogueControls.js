@@ -55,8 +55,11 @@ export function CatalogueControls({
   const fontScale = useFontScale();
   const notices = useNotices(catalogue, content, scanActions);
   const totalSize = useMemo(
-    () => getTotalSize(entries, content.edits),
-    [entries, content.edits],
+    () =>
+      entries.length === catalogue.rowCount
+        ? catalogue.totalSizeBytes
+        : getTotalSize(entries, content.edits),
+    [catalogue, entries, content.edits],
   );
   const isWide = width >= MIN_WIDE_WIDTH * fontScale;
   const inlineNotices = notices.slice(

@@ -21,38 +21,14 @@ function ToolbarButton({ icon, label, ...pressableProps }) {
   );
 }
 
-export function CatalogueToolbar({
-  canDelete,
-  onColumns,
-  onRescan,
-  onDelete,
-  onExport,
-}) {
-  const { strings } = useApp();
+/** Each action is `{ icon, label, disabled, onPress }`. */
+export function CatalogueToolbar({ secondaryActions, primaryAction }) {
   return (
     <View style={styles.toolbar}>
-      <ToolbarButton
-        icon="view-column-outline"
-        label={strings.columns.title}
-        onPress={onColumns}
-      />
-      <ToolbarButton
-        icon="refresh"
-        label={strings.catalogue.rescan}
-        onPress={onRescan}
-      />
-      <ToolbarButton
-        icon="trash-can-outline"
-        label={strings.common.delete}
-        disabled={!canDelete}
-        onPress={onDelete}
-      />
-      <Button
-        icon="tray-arrow-up"
-        label={strings.export.title}
-        style={styles.exportButton}
-        onPress={onExport}
-      />
+      {secondaryActions.map(action => (
+        <ToolbarButton key={action.label} {...action} />
+      ))}
+      <Button style={styles.primaryButton} {...primaryAction} />
     </View>
   );
 }
@@ -92,5 +68,5 @@ const styles = StyleSheet.create({
     gap: 2,
     borderRadius: radius.md,
   },
-  exportButton: { flexGrow: 3, marginLeft: spacing.sm },
+  primaryButton: { flexGrow: 3, marginLeft: spacing.sm },
 });

@@ -6,19 +6,17 @@ import {
   useCatalogueView,
   useShownEntries,
 } from '../../common/CatalogueViewContext';
-import { TextButton } from '../../common/components/Button';
-import { HeaderButton, Screen } from '../../common/components/Screen';
+import { Screen } from '../../common/components/Screen';
 import { useRunAction } from '../../common/components/Toast';
-import { CatalogueToolbar, DeleteToolbar } from './CatalogueToolbar';
 import { CatalogueControls } from './CatalogueControls';
 import { DuplicateList, WarningList } from './EntryLists';
 import { NoRowsState } from './NoRowsState';
 import { CatalogueTable } from './table/CatalogueTable';
 import { TileGrid } from './TileGrid';
-import { useActionsSheet } from './useActionsSheet';
 import { useDeleteMode } from './useDeleteMode';
 import { useScanActions } from './useScanActions';
 import { useScanReport } from './useScanReport';
+import { useScreenProps } from './useScreenProps';
 
 function useEntryListComponent(viewMode) {
   const isShowingDuplicates = useCatalogueView(
@@ -40,14 +38,20 @@ export function OpenCatalogue({
   lastScan,
   thumbnailGroupId,
 }) {
-  const { actions, strings } = useApp();
+  const { actions } = useApp();
   const navigation = useNavigation();
   const runAction = useRunAction();
   const catalogueId = catalogue.id;
   const entries = useShownEntries(content, catalogue.sort);
   const deleteMode = useDeleteMode(catalogueId, entries);
   const scanActions = useScanActions(catalogue);
-  const showActionsSheet = useActionsSheet(catalogue, content, scanActions);
+  const screenProps = useScreenProps({
+    catalogue,
+    content,
+    entries,
+    deleteMode,
+    scanActions,
+  });
   const EntryList = useEntryListComponent(catalogue.viewMode);
   useScanReport(lastScan);
 
@@ -66,56 +70,6 @@ export function OpenCatalogue({
     entryKey => navigation.navigate('RowEditor', { catalogueId, entryKey }),
     [navigation, catalogueId],
   );
-
-  const screenProps = deleteMode.isActive
-    ? {
-        title: strings.deleteMode.formatSelected(deleteMode.selectedKeys.size),
-        leading: (
-          <HeaderButton
-            icon="close"
-            label={strings.deleteMode.exit}
-            onPress={deleteMode.exit}
-          />
-        ),
-        actionCount: 2,
-        actions: (
-          <TextButton
-            color="onHeader"
-            label={
-              deleteMode.isAllSelected
-                ? strings.deleteMode.selectNone
-                : strings.deleteMode.selectAll
-            }
-            onPress={deleteMode.toggleAll}
-          />
-        ),
-        footer: (
-          <DeleteToolbar
-            selectedCount={deleteMode.selectedKeys.size}
-            onRemove={deleteMode.removeSelected}
-          />
-        ),
-      }
-    : {
-        title: catalogue.name,
-        subtitle: catalogue.sourceLabel,
-        actions: (
-          <HeaderButton
-            icon="dots-horizontal-circle-outline"
-            label={strings.catalogue.more}
-            onPress={showActionsSheet}
-          />
-        ),
-        footer: (
-          <CatalogueToolbar
-            canDelete={entries.length > 0}
-            onColumns={() => navigation.navigate('Columns', { catalogueId })}
-            onRescan={scanActions.rescan}
-            onDelete={deleteMode.enter}
-            onExport={() => navigation.navigate('Export', { catalogueId })}
-          />
-        ),
-      };
 
   return (
     <Screen {...screenProps}>

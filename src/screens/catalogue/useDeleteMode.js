@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useApp } from '../../common/AppContext';
 import { useRunAction, useShowToast } from '../../common/components/Toast';
@@ -6,6 +6,7 @@ import { useRunAction, useShowToast } from '../../common/components/Toast';
 /** Row selection and removal. Only shown rows count as selected, so a filter never hides what will be removed. */
 export function useDeleteMode(catalogueId, shownEntries) {
   const { actions, strings } = useApp();
+  const navigation = useNavigation();
   const runAction = useRunAction();
   const showToast = useShowToast();
   const [markedKeys, setMarkedKeys] = useState(null);
@@ -23,7 +24,10 @@ export function useDeleteMode(catalogueId, shownEntries) {
     selectedKeys.size > 0 &&
     selectedKeys.size === shownEntries.length;
   const exit = () => setMarkedKeys(null);
-  usePreventRemove(isActive, exit);
+  // Back only leaves the mode. A reset, which dropped files cause, goes through.
+  usePreventRemove(isActive, ({ data }) =>
+    data.action.type === 'RESET' ? navigation.dispatch(data.action) : exit(),
+  );
 
   const toggleEntry = useCallback(entryKey => {
     setMarkedKeys(previousKeys => {

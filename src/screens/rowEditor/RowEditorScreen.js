@@ -64,7 +64,7 @@ export function RowEditorScreen({ navigation, route }) {
       title={strings.rowEditor.title}
       subtitle={
         index >= 0 &&
-        strings.rowEditor.formatPosition(index + 1, entries.length)
+        strings.rowEditor.formatPosition(index + 1, entries.length, entry.name)
       }
       actionCount={2}
       actions={

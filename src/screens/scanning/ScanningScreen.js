@@ -51,6 +51,8 @@ export function ScanningScreen({ navigation, route }) {
         strings.scanning.formatPhase(phase, catalogue.name)
       }
       getStatistics={getStatistics}
+      // A failed scan releases the access to a new pick, so that has to be picked again.
+      canRetry={source === undefined}
       performTask={performScan}
       onFinish={result =>
         navigation.popTo('Catalogue', {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useApp, useCatalogue, useContent } from '../../common/AppContext';
 import { Button } from '../../common/components/Button';
 import { EmptyState } from '../../common/components/EmptyState';
@@ -29,27 +29,30 @@ export function VerificationScreen({ route }) {
     }
   }
 
-  async function performVerification(taskOptions) {
-    const { source } = request;
-    const result = await verifyCopy({
+  const pickedSource = request?.source;
+  useEffect(() => {
+    if (pickedSource) {
+      return () => {
+        actions.discardSource(pickedSource);
+      };
+    }
+  }, [actions, pickedSource]);
+
+  const performVerification = taskOptions =>
+    verifyCopy({
       services,
       catalogue,
       content,
-      source,
+      source: pickedSource,
       confirmMediaAccess,
       ...taskOptions,
     });
-    if (source !== null) {
-      await actions.discardSource(source);
-    }
-    return result;
-  }
 
   if (verification !== null) {
     return (
       <VerificationReport
         catalogue={catalogue}
-        copyLabel={request.source?.label}
+        copyLabel={pickedSource?.label}
         verification={verification}
       />
     );

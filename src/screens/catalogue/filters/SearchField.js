@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 import { useApp } from '../../../common/AppContext';
 import { useCatalogueView } from '../../../common/CatalogueViewContext';
 import { IconButton } from '../../../common/components/Button';
 import { Icon } from '../../../common/components/Icon';
+import { useFontScale } from '../../../common/hooks/useFontScale';
 import {
   createStylesHook,
   MAX_FONT_SCALE,
@@ -15,12 +16,16 @@ import {
   useColors,
 } from '../../../common/theme';
 
+const MIN_FULL_PLACEHOLDER_WIDTH = 350;
+
 export function SearchField() {
   const styles = useStyles();
   const colors = useColors();
   const { strings } = useApp();
   const searchText = useCatalogueView(view => view.filter.searchText);
   const updateFilter = useCatalogueView(view => view.updateFilter);
+  const isNarrow =
+    useWindowDimensions().width < MIN_FULL_PLACEHOLDER_WIDTH * useFontScale();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.field, isFocused && styles.focusedField]}>
@@ -28,7 +33,9 @@ export function SearchField() {
       <TextInput
         role="searchbox"
         aria-label={strings.filters.search}
-        placeholder={strings.filters.searchPlaceholder}
+        placeholder={
+          isNarrow ? strings.filters.search : strings.filters.searchPlaceholder
+        }
         placeholderTextColor={colors.secondaryText}
         value={searchText}
         autoCapitalize="none"

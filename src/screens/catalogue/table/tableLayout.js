@@ -1,6 +1,7 @@
 import { getColumnWidth } from '../../../common/columnWidths';
 
 const NAME_WIDTH_SHARE = 0.5;
+const LARGE_TEXT_NAME_WIDTH_SHARE = 0.6;
 const MAX_NAME_WIDTH = 300;
 // The padding and thumbnail beside a name.
 const NAME_DECORATION_WIDTH = 68;
@@ -29,8 +30,10 @@ export function createTableLayout({
     scrollingWidth += cell.width;
     return cell;
   });
+  const nameWidthShare =
+    fontScale > 1 ? LARGE_TEXT_NAME_WIDTH_SHARE : NAME_WIDTH_SHARE;
   const minNameWidth = Math.min(
-    Math.round(viewportWidth * NAME_WIDTH_SHARE),
+    Math.round(viewportWidth * nameWidthShare),
     MAX_NAME_WIDTH * fontScale,
   );
   const nameWidth = Math.max(minNameWidth, viewportWidth - scrollingWidth);

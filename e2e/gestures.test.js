@@ -1,0 +1,77 @@
+import { readCsvRows } from '../test/readExport';
+import * as app from './flows';
+import * as device from './support';
+import { setUpBrowser } from './support/jestBrowser';
+
+const openAppPage = setUpBrowser();
+
+const getTableRow = (page, fileName) =>
+  page.getByRole('button', { name: `${fileName},` });
+
+test('swiping a list offers Delete', async () => {
+  const page = await openAppPage();
+  await app.createCatalogue(page, 'Documents');
+  await app.goBack(page);
+
+  await device.dragByTouch(app.getControl(page, 'button', /^Documents/), {
+    deltaX: -140,
+  });
+  await app.tapButton(page, 'Delete');
+  await app.tapButton(page, 'Delete list');
+
+  await app.waitForText(page, 'No lists yet');
+  expect(await app.getControl(page, 'button', /^Documents/).count()).toBe(0);
+});
+
+test('dragging a column changes the export order', async () => {
+  const page = await openAppPage({ reducedMotion: 'reduce' });
+  await app.createCatalogue(page, 'Documents');
+  await app.tapButton(page, 'Columns');
+
+  await device.dragByTouch(app.getControl(page, 'button', 'Move Size'), {
+    deltaY: 130,
+    holdMs: 1000,
+  });
+  await app
+    .getControl(page, 'radio', 'Basic')
+    .and(page.locator('[aria-checked=false]'))
+    .waitFor();
+  await app.goBack(page);
+  const { bytes } = await app.exportCatalogue(page, 'CSV');
+
+  expect(readCsvRows(bytes)[0].slice(0, 4)).toEqual([
+    'Name',
+    'Date modified',
+    'Kind',
+    'Size',
+  ]);
+});
+
+test('the name column stays in view while the table scrolls sideways', async () => {
+  const page = await openAppPage();
+  await app.createLisbonCatalogue(page, { preset: 'All' });
+  const row = getTableRow(page, 'IMG_2041.jpg');
+  const name = row.getByText('IMG_2041', { exact: true });
+  const initialBox = await name.boundingBox();
+
+  await page
+    .getByTestId('table')
+    .evaluate(table => (table.scrollLeft = table.scrollWidth));
+  await row.getByText(/^https:/).waitFor();
+
+  expect(await name.boundingBox()).toEqual(initialBox);
+});
+
+test('the scroll position survives a visit to the row editor', async () => {
+  const page = await openAppPage({ reducedMotion: 'reduce' });
+  await app.createLisbonCatalogue(page);
+  const rows = page.getByTestId('table-rows');
+  await getTableRow(page, 'VID_2060.mp4').waitFor();
+  await rows.evaluate(list => (list.scrollTop = 208));
+
+  await app.openRow(page, 'IMG_2071.jpg');
+  await app.goBack(page);
+  await app.waitForCatalogue(page);
+
+  expect(await rows.evaluate(list => list.scrollTop)).toBe(208);
+});
