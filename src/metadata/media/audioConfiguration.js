@@ -1,10 +1,10 @@
 // Reads an MP4 audio track's channel count and sample rate from its codec
 // configuration. The fields of the sample entry, which music-metadata reports,
 // are often fixed at 2 channels and cannot hold a rate above 65,535 Hz.
-import { decodeLatin1 } from '../bytes';
+import { createDataView, decodeLatin1 } from '../bytes';
 import { findDescendantBox } from './boxes';
 
-const SAMPLE_DESCRIPTION_PATH = ['mdia', 'minf', 'stbl', 'stsd'];
+const SAMPLE_TABLE_PATH = ['mdia', 'minf', 'stbl'];
 const MAX_DESCRIPTION_BYTES = 1024;
 // The header of `stsd`, and the size and type of its first sample entry.
 const ENTRY_HEADER_BYTES = 16;
@@ -18,6 +18,7 @@ const AacObjectType = { LOW_COMPLEXITY: 2, SBR: 5, PARAMETRIC_STEREO: 29 };
 const SBR_SYNC_WORD = 0x2b7;
 const PARAMETRIC_STEREO_SYNC_WORD = 0x548;
 const MPEG_4_AUDIO_INDICATION = 0x40;
+const MP3_MONO_MODE = 3;
 // By audio coding mode, without the low-frequency channel.
 const AC_3_CHANNEL_COUNTS = [2, 1, 2, 3, 3, 4, 4, 5];
 // By bit of E-AC-3's chan_loc, the most significant first.
@@ -133,12 +134,36 @@ const CONFIGURATION_FORMATS = new Map([
   ],
 ]);
 
+/** MP3 has no configuration box, so the header of its first frame takes that role. */
+async function readMp3Configuration(rangeReader, sampleTable) {
+  const offsetBox = await findDescendantBox(rangeReader, sampleTable, ['stco']);
+  const offsetBytes = await rangeReader.readBytes(
+    offsetBox.contentStart + 8,
+    4,
+  );
+  const header = await rangeReader.readBytes(
+    createDataView(offsetBytes).getUint32(0),
+    4,
+  );
+  return header.length === 4 && header[0] === 0xff
+    ? { audioChannelCount: header[3] >> 6 === MP3_MONO_MODE ? 1 : 2 }
+    : {};
+}
+
 /** Resolves to the values that the codec configuration of `trackBox` gives. */
-export async function readAudioConfiguration(rangeReader, trackBox) {
-  const { contentStart, end } = await findDescendantBox(
+export async function readAudioConfiguration(rangeReader, trackBox, codecName) {
+  const sampleTable = await findDescendantBox(
     rangeReader,
     trackBox,
-    SAMPLE_DESCRIPTION_PATH,
+    SAMPLE_TABLE_PATH,
+  );
+  if (codecName === 'MP3') {
+    return readMp3Configuration(rangeReader, sampleTable);
+  }
+  const { contentStart, end } = await findDescendantBox(
+    rangeReader,
+    sampleTable,
+    ['stsd'],
   );
   const bytes = await rangeReader.readBytes(
     contentStart,

@@ -6,6 +6,7 @@ import { fillBlanks, tryParse } from '../values';
 import { readAudioConfiguration } from './audioConfiguration';
 import { findDescendantBox, listBoxes } from './boxes';
 import { getCaptureValues } from './captureValues';
+import { getCodecName } from './codecNames';
 import { parseFragmentedMovie } from './fragments';
 import { joinRanges } from './joinRanges';
 import { parseMedia } from './parseMedia';
@@ -76,7 +77,11 @@ async function readMainAudioConfiguration(rangeReader, movieChildren, tracks) {
   );
   for (const trackBox of audioTrack ? filterBoxes(movieChildren, 'trak') : []) {
     if ((await readTrackId(rangeReader, trackBox)) === audioTrack.id) {
-      return readAudioConfiguration(rangeReader, trackBox);
+      return readAudioConfiguration(
+        rangeReader,
+        trackBox,
+        getCodecName(audioTrack),
+      );
     }
   }
   return {};
