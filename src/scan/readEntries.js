@@ -3,6 +3,7 @@ import { createUnreadableEntry } from '../catalogue/entry';
 import { readMetadata } from '../metadata/readMetadata';
 import { forEachConcurrently } from '../runtime/concurrency';
 import { throwIfAborted } from '../runtime/errors';
+import { filterInTimeSlices } from './iteration';
 import { checkMediaRedaction, isRedactable } from './mediaAccess';
 import {
   FILE_SYSTEM_CONCURRENCY,
@@ -66,15 +67,17 @@ export async function readEntries({
     entry.errorCode === null &&
     (entry.sha256 === null || entry.isHashCheckPending);
   const selectIndexes = predicate =>
-    reachableIndexes.filter(index => predicate(entries[index]));
+    filterInTimeSlices(reachableIndexes, index => predicate(entries[index]));
 
+  const redactableIndexes = await selectIndexes(
+    entry =>
+      isRedactable(entry) &&
+      (isUnread(entry) || needsHashes(entry) || entry.isLocationRedacted),
+  );
   const isRedacting = await checkMediaRedaction({
     photoPermission,
     confirmMediaAccess,
-    entries: selectIndexes(
-      entry =>
-        isUnread(entry) || needsHashes(entry) || entry.isLocationRedacted,
-    ).map(index => entries[index]),
+    entries: redactableIndexes.map(index => entries[index]),
   });
   const isRedacted = entry => isRedacting && isRedactable(entry);
   const needsMetadata = entry =>
@@ -141,7 +144,7 @@ export async function readEntries({
 
   await runPhase(
     'reading',
-    selectIndexes(entry => needsMetadata(entry) || needsThumbnail(entry)),
+    await selectIndexes(entry => needsMetadata(entry) || needsThumbnail(entry)),
     FILE_SYSTEM_CONCURRENCY,
     async index => {
       if (needsMetadata(entries[index])) {
@@ -154,7 +157,7 @@ export async function readEntries({
   );
   await runPhase(
     'hashing',
-    selectIndexes(needsHashes),
+    await selectIndexes(needsHashes),
     HASH_CONCURRENCY,
     index => updateEntry(index, hashEntry),
   );

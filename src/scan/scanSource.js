@@ -1,4 +1,5 @@
 import { raceWithAbort } from './cancellation';
+import { filterInTimeSlices } from './iteration';
 import { ENTRY_LIMIT, getParentPath } from './listEntries';
 import { listSource } from './listSource';
 import { mergeEntries } from './mergeEntries';
@@ -29,8 +30,8 @@ const DEFAULT_OPTIONS = {
 
 const hasWarning = entry => entry.errorCode !== null;
 
-function countMatches(items, predicate) {
-  return items.reduce((count, item) => count + Number(predicate(item)), 0);
+async function countMatches(items, predicate) {
+  return (await filterInTimeSlices(items, predicate)).length;
 }
 
 /** Removed rows are never counted, nor is the row that only marks a failed directory in a filtered list. */
@@ -44,18 +45,18 @@ function createCountPredicate({ previous, kindFilter }) {
 async function approveDrop(options, missingEntries) {
   const { previous, confirmDrop, signal } = options;
   const isCounted = createCountPredicate(options);
-  const missingCount = countMatches(missingEntries, isCounted);
+  const missingCount = await countMatches(missingEntries, isCounted);
   if (missingCount === 0) {
     return true;
   }
-  const totalCount = countMatches(previous.entries, isCounted);
+  const totalCount = await countMatches(previous.entries, isCounted);
   return (
     missingCount * 2 <= totalCount ||
     raceWithAbort(confirmDrop({ missingCount, totalCount }), signal)
   );
 }
 
-function createResult(fields) {
+async function createResult(fields) {
   return {
     isApplied: true,
     isDropDeclined: false,
@@ -65,7 +66,7 @@ function createResult(fields) {
     droppedEntries: [],
     unfinishedPaths: [],
     ...fields,
-    warningCount: countMatches(fields.entries, hasWarning),
+    warningCount: await countMatches(fields.entries, hasWarning),
   };
 }
 
@@ -120,8 +121,11 @@ async function runScan(options, progress) {
 
   Object.assign(progress.values, {
     foundCount: listing.entries.length,
-    warningCount: countMatches(entries, hasWarning),
-    readCount: countMatches(entries, entry => entry.readStatus !== 'pending'),
+    warningCount: await countMatches(entries, hasWarning),
+    readCount: await countMatches(
+      entries,
+      entry => entry.readStatus !== 'pending',
+    ),
   });
   if (stopReason === null) {
     const { probeUris } = listing;
@@ -150,10 +154,10 @@ async function runScan(options, progress) {
   const isCounted = createCountPredicate(options);
   return createResult({
     ...getOutcome(listing.isInaccessible, partialReason),
-    entries: entries.filter(entry => !droppedSet.has(entry)),
+    entries: await filterInTimeSlices(entries, entry => !droppedSet.has(entry)),
     isDropDeclined,
-    addedCount: countMatches(merged.addedEntries, isCounted),
-    changedCount: countMatches(merged.changedEntries, isCounted),
+    addedCount: await countMatches(merged.addedEntries, isCounted),
+    changedCount: await countMatches(merged.changedEntries, isCounted),
     missingPaths: droppedEntries
       .filter(isCounted)
       .map(entry => entry.relativePath),
