@@ -144,6 +144,7 @@ export function createFakeServices() {
       },
     },
     region: FAKE_REGION,
+    appVersion: '1.2.3',
   };
 
   return { services, disk, device };
