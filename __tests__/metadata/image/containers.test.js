@@ -195,6 +195,11 @@ describe('HEIF', () => {
     });
   });
 
+  test('keeps the EXIF when the crop is damaged', async () => {
+    const bytes = buildHeif({ exif, properties: [buildBox('clap')] });
+    expect((await readFixture(bytes)).cameraMake).toBe('Acme');
+  });
+
   test('applies the crop', async () => {
     const crop = buildBox(
       'clap',

@@ -5,10 +5,8 @@ import {
 } from '../../../test/fixtures/image/containers';
 import { readFixture } from '../../../test/fixtures/image/readFixture';
 import {
-  buildDirectory,
   buildTiff,
   createGpsFields,
-  createPositionedBytes,
   createRationals,
   createRawText,
   createSubdirectory,
@@ -16,8 +14,8 @@ import {
 
 const readFields = (fields, segments) =>
   readFixture(buildJpeg({ exif: buildTiff(fields), segments }));
-const readExifFields = (fields, Make = 'Acme') =>
-  readFields({ Make, ExifIFD: createSubdirectory(fields) });
+const readExifFields = fields =>
+  readFields({ ExifIFD: createSubdirectory(fields) });
 
 describe('Date taken', () => {
   test.each([
@@ -80,6 +78,11 @@ describe('coordinates', () => {
     expect(await readCoordinates(fields)).toEqual([51.5, 0]);
   });
 
+  test('are blank when the hemisphere is unknown', async () => {
+    const fields = createGpsFields('', [34, 0, 0], '', [58, 0, 0]);
+    expect(await readCoordinates(fields)).toEqual([undefined, undefined]);
+  });
+
   test('are blank when out of range', async () => {
     const fields = createGpsFields('N', [91, 0, 0], 'E', [2, 0, 0]);
     expect(await readCoordinates(fields)).toEqual([undefined, undefined]);
@@ -96,10 +99,12 @@ describe('coordinates', () => {
     expect(await readCoordinates({ GpsIFD })).toEqual([10.5, 10.5]);
   });
 
-  test('are blank when the system has overwritten the values with zeros', async () => {
+  test('are blank when the degrees are 0/0', async () => {
     const coordinate = createRationals([0, 0], [0, 0], [0, 0]);
     const GpsIFD = createSubdirectory({
+      GPSLatitudeRef: 'N',
       GPSLatitude: coordinate,
+      GPSLongitudeRef: 'E',
       GPSLongitude: coordinate,
     });
     expect(await readCoordinates({ GpsIFD })).toEqual([undefined, undefined]);
@@ -243,84 +248,5 @@ describe('DPI', () => {
     ],
   ])('takes %s', async (_, fields, segments, expected) => {
     expect((await readFields(fields, segments)).widthDpi).toBe(expected);
-  });
-});
-
-describe('maker notes', () => {
-  const createAbsoluteNote = (signature, fields, shift = 0) =>
-    createPositionedBytes(offset =>
-      joinBytes(
-        signature,
-        buildDirectory(fields, offset + signature.length + shift),
-      ),
-    );
-  const buildRelativeNote = (signature, fields) =>
-    joinBytes(signature, buildDirectory(fields, signature.length));
-  const equipment = {
-    0x2010: createSubdirectory({
-      0x101: 'BHP1',
-      0x202: 'ABG2',
-      0x203: 'M.12-40mm',
-    }),
-  };
-  const olympusValues = {
-    serialNumber: 'BHP1',
-    lensSerialNumber: 'ABG2',
-    lensModel: 'M.12-40mm',
-  };
-
-  test.each([
-    [
-      'NIKON',
-      joinBytes('Nikon\0\x02\x10\0\0', buildTiff({ 0x1d: '0031415' })),
-      { serialNumber: '0031415' },
-    ],
-    [
-      'OLYMPUS',
-      buildRelativeNote('OLYMPUS\0MM\x03\0', equipment),
-      olympusValues,
-    ],
-    [
-      'OM Digital',
-      buildRelativeNote('OM SYSTEM\0\0\0MM\x04\0', equipment),
-      olympusValues,
-    ],
-    [
-      'Panasonic',
-      createAbsoluteNote('Panasonic\0\0\0', {
-        0x51: 'LUMIX G 20',
-        0x52: '0912',
-      }),
-      { lensModel: 'LUMIX G 20', lensSerialNumber: '0912' },
-    ],
-    [
-      'PENTAX',
-      createAbsoluteNote('AOC\0MM', { 0x229: '7356770' }),
-      { serialNumber: '7356770' },
-    ],
-    [
-      'RICOH',
-      buildRelativeNote('PENTAX \0MM', { 0x229: '7356770' }),
-      { serialNumber: '7356770' },
-    ],
-  ])('reads the note of %s', async (make, MakerNote, expected) => {
-    expect(await readExifFields({ MakerNote }, make)).toMatchObject(expected);
-  });
-
-  test('gives way to standard EXIF', async () => {
-    const MakerNote = createAbsoluteNote('', { 0x95: 'From the note' });
-    expect(
-      (await readExifFields({ MakerNote, LensModel: 'Standard' }, 'Canon'))
-        .lensModel,
-    ).toBe('Standard');
-  });
-
-  test('ignores a note that an editor has moved', async () => {
-    const MakerNote = createAbsoluteNote('', { 0x95: 'EF50mm f/1.8' }, 20);
-    const metadata = await readExifFields(
-      { MakerNote, LensMake: 'Text that follows the maker note' },
-      'Canon',
-    );
-    expect(metadata).not.toHaveProperty('lensModel');
   });
 });

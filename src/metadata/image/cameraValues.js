@@ -16,6 +16,7 @@ export function convertToDegrees(
   [degrees, minutes = 0, seconds = 0],
   hemisphere,
 ) {
-  const sign = /^[SW]/i.test(hemisphere) ? -1 : 1;
-  return sign * (degrees + minutes / 60 + seconds / 3600);
+  const value = degrees + minutes / 60 + seconds / 3600;
+  // Some writers give both a minus sign and the hemisphere.
+  return /^[SW]/i.test(hemisphere) ? -Math.abs(value) : value;
 }

@@ -116,6 +116,10 @@ function decodeUserComment(bytes, isLittleEndian) {
 }
 
 function readCoordinate(tags, name) {
+  const hemisphere = tags[`${name}Ref`]?.computed;
+  if (!/^[NSEW]/i.test(hemisphere ?? '')) {
+    return NaN;
+  }
   const rationals = tags[name]?.value;
   // A writer with no minutes or seconds may store them as 0/0.
   const parts = []
@@ -123,7 +127,7 @@ function readCoordinate(tags, name) {
     .map((part, index) =>
       index > 0 && rationals[index][0] === 0 ? 0 : (part ?? NaN),
     );
-  return convertToDegrees(parts, tags[`${name}Ref`]?.computed);
+  return convertToDegrees(parts, hemisphere);
 }
 
 /**

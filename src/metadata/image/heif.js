@@ -4,6 +4,7 @@ import {
   createSliceReader,
   readBlock,
 } from '../subReaders';
+import { tryParse } from '../values';
 import { findBox } from './boxes';
 import { parseItemTables } from './heifItems';
 
@@ -78,7 +79,7 @@ export async function readHeif(reader, image) {
   const properties = [...getProperties(primaryId), ...getProperties(tileId)];
   image.isTransposed = false;
   image.values = {
-    ...readDisplaySize(getProperties(primaryId)),
+    ...(await tryParse(() => readDisplaySize(getProperties(primaryId)))),
     colorSpace: readColorSpace(properties),
     hasAlpha: hasAlphaItem(tables, [primaryId, tileId]) ? 'Yes' : 'No',
   };
