@@ -69,6 +69,15 @@ function corruptFile(volume) {
   });
 }
 
+/** Implements the part of Blob that reading needs. A real Blob costs a call to another process per read. */
+function createMemoryBlob(bytes) {
+  return {
+    size: bytes.length,
+    slice: (start, end) => createMemoryBlob(bytes.slice(start, end)),
+    arrayBuffer: async () => bytes.buffer,
+  };
+}
+
 function addArchive(volume) {
   for (let index = 1; index <= ARCHIVE_FILE_COUNT; index++) {
     const text = `Record ${index}\n`.repeat(1 + (index % 97));
@@ -76,7 +85,7 @@ function addArchive(volume) {
       type: 'file',
       sizeBytes: text.length,
       modifiedAt: CHANGED_AT - (ARCHIVE_FILE_COUNT - index) * 37 * MINUTE_MS,
-      loadBlob: async () => new Blob([text]),
+      loadBlob: async () => createMemoryBlob(new TextEncoder().encode(text)),
     });
   }
 }

@@ -1,6 +1,8 @@
+// Short operations use synchronous calls, which cost less than a thread-pool round trip.
 import { createHash, randomUUID } from 'node:crypto';
-import fs from 'node:fs/promises';
+import fs from 'node:fs';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import {
   createError,
   ErrorCode,
@@ -18,6 +20,8 @@ const ERROR_CODES_BY_SYSTEM_CODE = {
   ENOSPC: ErrorCode.DISK_FULL,
   EDQUOT: ErrorCode.DISK_FULL,
 };
+
+const readChunk = promisify(fs.read);
 
 // A URI encodes the bytes of a path, because a file name need not be UTF-8.
 export const getFileUri = filePath =>
@@ -61,62 +65,64 @@ function createStat(filePath, type, stats) {
   };
 }
 
-async function listDirectory(uri) {
-  const directoryPath = getFilePath(uri);
-  const dirents = await fs.readdir(directoryPath, {
-    encoding: 'buffer',
-    withFileTypes: true,
-  });
-  return Promise.all(
-    dirents.map(async dirent => {
-      const filePath = Buffer.concat([directoryPath, SEPARATOR, dirent.name]);
-      // A child that cannot be inspected is still listed; reading it reports why.
-      const stats = await fs.lstat(filePath).catch(() => null);
-      return createStat(filePath, getType(dirent), stats);
-    }),
-  );
+/** A child that cannot be inspected is still listed; reading it reports why. */
+function findChildStats(filePath) {
+  try {
+    return fs.lstatSync(filePath);
+  } catch {
+    return null;
+  }
 }
 
-async function statFile(uri) {
+function listDirectory(uri) {
+  const directoryPath = getFilePath(uri);
+  return fs
+    .readdirSync(directoryPath, { encoding: 'buffer', withFileTypes: true })
+    .map(dirent => {
+      const filePath = Buffer.concat([directoryPath, SEPARATOR, dirent.name]);
+      return createStat(filePath, getType(dirent), findChildStats(filePath));
+    });
+}
+
+function statFile(uri) {
   const filePath = getFilePath(uri);
-  const stats = await fs.lstat(filePath);
+  const stats = fs.lstatSync(filePath);
   return createStat(filePath, getType(stats), stats);
 }
 
-/** Calls `readContent(fileHandle)`. Rejects for a pipe or device, which could block or never end. */
+/** Calls `readContent(fileDescriptor)`. Rejects for a pipe or device, which could block or never end. */
 export async function readRegularFile(uri, readContent) {
   const filePath = getFilePath(uri);
-  const stats = await fs.stat(filePath);
-  if (!stats.isFile()) {
+  if (!fs.statSync(filePath).isFile()) {
     throw createError(
       ErrorCode.IO_FAILED,
       `path ${filePath} is not a regular file`,
     );
   }
-  const fileHandle = await fs.open(filePath);
+  const fileDescriptor = fs.openSync(filePath, 'r');
   try {
-    return await readContent(fileHandle);
+    return await readContent(fileDescriptor);
   } finally {
-    await fileHandle.close();
+    fs.closeSync(fileDescriptor);
   }
 }
 
 function readRange(uri, offset, length) {
-  return readRegularFile(uri, async fileHandle => {
+  return readRegularFile(uri, fileDescriptor => {
     const bytes = new Uint8Array(length);
-    const { bytesRead } = await fileHandle.read(bytes, 0, length, offset);
+    const bytesRead = fs.readSync(fileDescriptor, bytes, 0, length, offset);
     return bytes.subarray(0, bytesRead);
   });
 }
 
 function computeHashes(uri, { algorithms, signal }) {
-  return readRegularFile(uri, async fileHandle => {
+  return readRegularFile(uri, async fileDescriptor => {
     const hashes = algorithms.map(algorithm => createHash(algorithm));
     const buffer = Buffer.allocUnsafe(HASH_CHUNK_SIZE);
     let bytesRead;
     do {
       throwIfAborted(signal);
-      ({ bytesRead } = await fileHandle.read(buffer));
+      ({ bytesRead } = await readChunk(fileDescriptor, { buffer }));
       for (const hash of hashes) {
         hash.update(buffer.subarray(0, bytesRead));
       }
@@ -131,8 +137,8 @@ function computeHashes(uri, { algorithms, signal }) {
 export function createNodeFileSystem(outputDirectory) {
   async function createOutputFile(fileName) {
     const filePath = path.join(outputDirectory, randomUUID(), fileName);
-    await fs.mkdir(path.dirname(filePath), { recursive: true });
-    const fileHandle = await fs.open(filePath, 'ax');
+    await fs.promises.mkdir(path.dirname(filePath), { recursive: true });
+    const fileHandle = await fs.promises.open(filePath, 'ax');
     return {
       uri: getFileUri(filePath),
       appendBytes: translateErrors(bytes => fileHandle.appendFile(bytes)),
@@ -147,10 +153,10 @@ export function createNodeFileSystem(outputDirectory) {
     computeHashes: translateErrors(computeHashes),
     createOutputFile: translateErrors(createOutputFile),
     removeFile: translateErrors(uri =>
-      fs.rm(getFilePath(uri), { force: true }),
+      fs.promises.rm(getFilePath(uri), { force: true }),
     ),
     clearOutputFiles: translateErrors(() =>
-      fs.rm(outputDirectory, { recursive: true, force: true }),
+      fs.promises.rm(outputDirectory, { recursive: true, force: true }),
     ),
   };
 }

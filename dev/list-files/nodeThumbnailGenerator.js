@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { createError, ErrorCode } from '../../src/runtime/errors';
@@ -29,7 +29,7 @@ export function createNodeThumbnailGenerator(thumbnailDirectory) {
   const getPath = ({ groupId, name }) => path.join(getGroupPath(groupId), name);
 
   async function createThumbnail(request) {
-    const bytes = await readRegularFile(request.uri, file => file.readFile());
+    const bytes = await readRegularFile(request.uri, readFileSync);
     const { data, info } = await resizeImage(bytes, request);
     await fs.mkdir(getGroupPath(request.groupId), { recursive: true });
     await fs.writeFile(getPath(request), data);
