@@ -23,7 +23,7 @@ function preprocessObjectiveC(source) {
     .replace(/^RCT_ENUM_CONVERTER\([^]*?Value\)/gm, eraseText)
     .replace(/^RCT_EXPORT_MODULE\(\w*\);?/gm, '')
     .replace(
-      /^RCT_(?:EXPORT_METHOD\(|\w+_METHOD\([^,]+,)([^{]*)\)(\s*\{)/gm,
+      /^RCT_(?:\w*(?:REMAP|TYPED)_METHOD\([^,]+,|\w+_METHOD\()([^{]*)\)(\s*\{)/gm,
       '- (void)$1$2',
     )
     .replace(/\bAPI_AVAILABLE\(\w+\([\d.]+\)\)/g, '');
