@@ -13,7 +13,10 @@ function createTextFormatter(delimiter) {
   };
 }
 
-function createValueFormatter(column, formatText, decimalMark) {
+/** Returns the function that turns a non-null value of `column` into its CSV field. */
+export function createCsvFormatter(column, { csvDelimiter }, region) {
+  const decimalMark = csvDelimiter === ';' ? region.decimalSeparator : '.';
+  const formatText = createTextFormatter(csvDelimiter);
   const formatNumber = value => String(value).replace('.', decimalMark);
   if (column.format === 'duration') {
     return seconds => formatNumber(Math.round(seconds * 1000) / 1000);
@@ -32,10 +35,9 @@ function createValueFormatter(column, formatText, decimalMark) {
 export async function writeCsv(output, { table, settings, region }) {
   const { columns, rows, getValue } = table;
   const delimiter = settings.csvDelimiter;
-  const decimalMark = delimiter === ';' ? region.decimalSeparator : '.';
   const formatText = createTextFormatter(delimiter);
   const formatters = columns.map(column =>
-    createValueFormatter(column, formatText, decimalMark),
+    createCsvFormatter(column, settings, region),
   );
   const stream = createTextStream(output.writeBytes);
 

@@ -76,7 +76,7 @@ async function copyPart(output, zip, path, bytes) {
   }
 }
 
-/** exceljs gives each picture a zero size, which Apple's Quick Look uses instead of the anchor. */
+/** Also fills in each picture's transform: exceljs leaves it at zero size, which hides the picture in Apple's Quick Look. */
 async function writePictures(output, zip, drawingXml, pictures) {
   const fragments = drawingXml.split(EMPTY_TRANSFORM);
   const drawing = createTextStream(zip.openXmlEntry(DRAWING_PATH));
