@@ -6,6 +6,15 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// The preset's mock lacks the commands that Android's ripple sends on a press.
+jest.mock('react-native/Libraries/Components/View/ViewNativeComponent', () => ({
+  __esModule: true,
+  ...jest.requireActual(
+    '@react-native/jest-preset/jest/mocks/ViewNativeComponent',
+  ),
+  Commands: { hotspotUpdate() {}, setPressed() {} },
+}));
+
 const consoleMessages = [];
 
 for (const methodName of ['error', 'warn']) {

@@ -20,8 +20,8 @@ import {
   getHeading,
   getRadio,
   getRowNames,
-  getSwitch,
   getToast,
+  isSwitchOn,
   pressButton,
   returnToForeground,
   selectRadio,
@@ -41,8 +41,8 @@ describe('options', () => {
     await renderNewList(THREE_FILES);
 
     expect(getField('Name')).toHaveDisplayValue('Source');
-    expect(getSwitch('Include subfolders')).not.toBeChecked();
-    expect(getSwitch('Include hashes')).not.toBeChecked();
+    expect(isSwitchOn('Include subfolders')).toBe(false);
+    expect(isSwitchOn('Include hashes')).toBe(false);
     expect(screen.getAllByRole('radio', { checked: true })).toEqual([
       screen.getAllByRole('radio', { name: 'All' })[0],
       getRadio('Basic'),
@@ -72,7 +72,7 @@ describe('options', () => {
     await renderNewList(THREE_FILES);
     await selectRadio('Checksums');
 
-    expect(getSwitch('Include hashes')).toBeChecked();
+    expect(isSwitchOn('Include hashes')).toBe(true);
   });
 });
 

@@ -49,8 +49,17 @@ export async function renderApp(fakes = createPlatformFakes()) {
   return fakes;
 }
 
-/** Discards everything in memory and starts the app over the same stores. */
+/** Ends the app as the system does, without the writes that unmounting causes, and starts it over the same stores. */
 export async function restartApp(fakes) {
+  const { valuesByStoreId } = fakes.device;
+  const storedValues = [...valuesByStoreId].map(([storeId, values]) => [
+    storeId,
+    new Map(values),
+  ]);
   await screen.unmount();
+  await flushUpdates();
+  storedValues.forEach(([storeId, values]) =>
+    valuesByStoreId.set(storeId, values),
+  );
   await renderApp(fakes);
 }

@@ -6,7 +6,12 @@ import {
   userEvent,
   within,
 } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState, DeviceEventEmitter } from 'react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  DeviceEventEmitter,
+  Platform,
+} from 'react-native';
 import { flushUpdates } from './renderApp';
 
 const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
@@ -16,9 +21,16 @@ export const queryButton = name => screen.queryByRole('button', { name });
 export const getHeading = name => screen.getByRole('heading', { name });
 export const queryHeading = name => screen.queryByRole('heading', { name });
 export const getRadio = name => screen.getByRole('radio', { name });
-export const getSwitch = name => screen.getByRole('switch', { name });
 export const getField = label => screen.getByLabelText(label);
 export const getToast = () => screen.getByRole('status');
+
+/** Testing Library's role queries and toBeChecked do not recognise Android's native switch. */
+export const getSwitch = name => screen.getByLabelText(name);
+
+export function isSwitchOn(name) {
+  const { props } = getSwitch(name);
+  return Platform.OS === 'android' ? props.on : props.value;
+}
 
 /** Runs `trigger`, an event from outside React, and then the updates that it causes. */
 export async function runEvent(trigger) {
@@ -38,17 +50,17 @@ export const toggleCheckbox = name =>
 
 /** Delivers both presses before React renders the result of the first. */
 export function pressButtonTwice(name) {
-  const button = getButton(name);
-  return runEvent(async () => {
-    await user.press(button);
-    await user.press(button);
+  const { onClick } = getButton(name).props;
+  return runEvent(() => {
+    onClick({});
+    onClick({});
   });
 }
 
 export async function toggleSwitch(name) {
-  const element = getSwitch(name);
-  const { value, on = value } = element.props;
-  await fireEvent(element, 'change', { nativeEvent: { value: !on } });
+  await fireEvent(getSwitch(name), 'change', {
+    nativeEvent: { value: !isSwitchOn(name) },
+  });
   await flushUpdates();
 }
 
