@@ -33,7 +33,10 @@ export function runSteps(steps) {
   return step.value;
 }
 
-/** Like runSteps, but yields to the event loop before each time slice. Rejects with CANCELLED on abort. */
+/**
+ * Like runSteps, but in time slices. It also yields first and last, so that no
+ * slice runs on from the caller's own work. Rejects with CANCELLED on abort.
+ */
 export async function runStepsInTimeSlices(steps, signal) {
   const timeSlicer = createTimeSlicer(signal);
   await timeSlicer.yieldControl();
@@ -44,5 +47,6 @@ export async function runStepsInTimeSlices(steps, signal) {
     }
     step = steps.next();
   }
+  await timeSlicer.yieldControl();
   return step.value;
 }

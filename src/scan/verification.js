@@ -1,12 +1,12 @@
 import { compareEntries } from '../catalogue/compareEntries';
 import { composeText } from '../catalogue/foldText';
+import { filterInSteps, runStepsInTimeSlices } from '../catalogue/steps';
 import {
   VERIFICATION_STATUSES,
   VerificationReason,
 } from '../catalogue/verificationReasons';
 import { forEachConcurrently } from '../runtime/concurrency';
 import { ErrorCode } from '../runtime/errors';
-import { forEachInTimeSlices } from './iteration';
 import { isInsideAny, listEntries } from './listEntries';
 import { listPickedFiles } from './listPickedFiles';
 import { createProgress } from './progress';
@@ -58,9 +58,12 @@ async function listCopy({
 }
 
 /** On a phone one file has a different URI under each pick, but a single identity. */
-function forEachFileIdentity(fileSystem, entries, visitIdentity) {
-  return forEachConcurrently(
-    entries.filter(entry => !entry.isDirectory),
+async function forEachFileIdentity(fileSystem, entries, visitIdentity) {
+  const fileEntries = await runStepsInTimeSlices(
+    filterInSteps(entries, entry => !entry.isDirectory),
+  );
+  await forEachConcurrently(
+    fileEntries,
     { concurrency: 1 },
     async ({ uri }) => {
       // A file whose access has lapsed has no identity, and cannot be hashed either.
@@ -164,10 +167,9 @@ async function runVerification(options) {
     ),
   });
 
-  let removedCount = 0;
-  await forEachInTimeSlices(entries, entry => {
-    removedCount += Number(removedKeys.has(entry.key));
-  });
+  const removedEntries = await runStepsInTimeSlices(
+    filterInSteps(entries, entry => removedKeys.has(entry.key)),
+  );
   const counts = countStatuses(results);
   const isComplete =
     counts.unchecked === 0 && stopReason === null && !isPartialList;
@@ -181,7 +183,7 @@ async function runVerification(options) {
     exclusions: {
       subdirectories: hasSkippedSubdirectories(options, copyEntries),
       kindFilter: catalogue.kindFilter,
-      removedCount,
+      removedCount: removedEntries.length,
       isPartialList,
       isCancelled:
         stopReason === 'cancelled' ||

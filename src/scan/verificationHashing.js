@@ -1,9 +1,9 @@
 // Reads the hashes that a copy check or a duplicate search needs, and stores none.
+import { forEachInSteps, runStepsInTimeSlices } from '../catalogue/steps';
 import { VerificationReason } from '../catalogue/verificationReasons';
 import { forEachConcurrently } from '../runtime/concurrency';
 import { isCancellation, throwIfAborted } from '../runtime/errors';
 import { raceWithAbort } from './cancellation';
-import { forEachInTimeSlices } from './iteration';
 import { checkMediaRedaction, isRedactable } from './mediaAccess';
 
 const HASH_CONCURRENCY = 4;
@@ -53,15 +53,23 @@ function createHashReader({ services, catalogue, signal }, isRedacting) {
   };
 }
 
-async function hashSequences(sequences, options) {
-  const { services, signal, progress, confirmMediaAccess } = options;
+function* collectEntries(sequences) {
   const entries = [];
   let totalBytes = 0;
-  await forEachInTimeSlices(sequences, sequence =>
+  yield* forEachInSteps(sequences, sequence =>
     sequence.forEach(({ entry }) => {
       entries.push(entry);
       totalBytes += entry.sizeBytes ?? 0;
     }),
+  );
+  return { entries, totalBytes };
+}
+
+async function hashSequences(sequences, options) {
+  const { services, signal, progress, confirmMediaAccess } = options;
+  const { entries, totalBytes } = await runStepsInTimeSlices(
+    collectEntries(sequences),
+    signal,
   );
   const isRedacting = await checkMediaRedaction({
     photoPermission: services.photoPermission,
