@@ -16,11 +16,9 @@ export function BusyIndicator({ label }) {
   return (
     isVisible && (
       <View style={styles.container}>
-        <ActivityIndicator
-          aria-label={label}
-          size="large"
-          color={colors.accent}
-        />
+        <View aria-hidden>
+          <ActivityIndicator size="large" color={colors.accent} />
+        </View>
         <Caption>{label}</Caption>
       </View>
     )

@@ -2,16 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import { layoutStyles } from '../theme';
 import { Text } from './Text';
 
-const EXTENSION_PATTERN = /^(.*\S)(\.\w{1,8})$/;
+const EXTENSION_PATTERN = /^(.+)(\.\w{1,8})$/;
 const LAST_SEPARATOR_PATTERN = /^.*[\s_-]/;
 
-/** Breaks after the last separator that fits and leaves the line half full, or else at `lineLength`. */
-function getFirstLine(stem, lineLength) {
-  const fittingText = [...stem]
-    .slice(0, Math.min(lineLength, stem.length - 1))
-    .join('');
+/** Breaks after the last separator that fits, unless that wastes half a line which the rest needs. */
+function getFirstLine(name, stem, lineLength) {
+  const fittingText = [...stem].slice(0, lineLength).join('');
   const [words = ''] = LAST_SEPARATOR_PATTERN.exec(fittingText) ?? [];
-  return words.length * 2 >= lineLength ? words : fittingText;
+  const doesRestFit = name.length - words.length <= lineLength;
+  return doesRestFit || words.length * 2 >= lineLength ? words : fittingText;
 }
 
 /** Shortens the stem and never the extension. A name longer than `lineLength` characters takes two lines. */
@@ -22,7 +21,7 @@ export function FileName({
 }) {
   const [, stem = name, extension] = EXTENSION_PATTERN.exec(name) ?? [];
   const firstLine =
-    name.length > lineLength ? getFirstLine(stem, lineLength) : '';
+    name.length > lineLength ? getFirstLine(name, stem, lineLength) : '';
   const lineProps = { variant, numberOfLines: 1, ellipsizeMode: 'middle' };
   return (
     <View style={layoutStyles.shrink}>

@@ -85,7 +85,8 @@ export function SwitchRow({ value, onValueChange, disabled, ...rowProps }) {
     <ListRow
       trailing={
         <MaterialSwitch
-          aria-label={rowProps.title}
+          // Switch does not translate aria-label for the native view.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onValueChange}
           disabled={disabled}

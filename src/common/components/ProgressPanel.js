@@ -39,7 +39,7 @@ export function ProgressPanel({ title, progress, children }) {
       <Text
         variant="heading"
         color="heading"
-        numberOfLines={3}
+        numberOfLines={2}
         style={layoutStyles.centeredText}
       >
         {title}

@@ -1,33 +1,49 @@
 import { ScrollView, View } from 'react-native';
+import { getCellValue } from '../../catalogue/cellValues';
 import { hasThumbnail } from '../../catalogue/thumbnails';
 import { useApp, useSettings } from '../../common/AppContext';
-import { getCellText } from '../../common/cellText';
 import { getColumnWidth } from '../../common/columnWidths';
 import { Card } from '../../common/components/Card';
 import { Text } from '../../common/components/Text';
 import { Thumbnail } from '../../common/components/Thumbnail';
 import { useFontScale } from '../../common/hooks/useFontScale';
 import { createStylesHook, spacing } from '../../common/theme';
+import { createCsvFormatter } from '../../export/csvWriter';
 
 const PREVIEW_ROW_COUNT = 3;
 const THUMBNAIL_SIZE = 40;
+const ISO_DATE_WIDTH = 228;
 
 export function ExportPreview({
   catalogueId,
   columns,
   entries,
   edits,
+  format,
   hasThumbnails,
 }) {
   const styles = useStyles();
-  const { formatter } = useApp();
-  const { sizeUnit } = useSettings();
+  const { formatter, services } = useApp();
+  const settings = useSettings();
+  const isCsv = format === 'csv';
   const fontScale = useFontScale();
+  const getWidth = column =>
+    isCsv && column.type === 'date'
+      ? ISO_DATE_WIDTH
+      : getColumnWidth(column, isCsv ? 'bytes' : settings.sizeUnit);
   const getCellStyle = column => [
     styles.cell,
     column.isNumeric && styles.numericCell,
-    { width: getColumnWidth(column, sizeUnit) * fontScale },
+    { width: getWidth(column) * fontScale },
   ];
+
+  /** A CSV file has plain bytes and ISO dates, and both formats leave a missing hash blank. */
+  function getExportedText(entry, column) {
+    const value = getCellValue(entry, edits.get(entry.key), column.key);
+    return isCsv && value !== null
+      ? createCsvFormatter(column, settings, services.region)(value)
+      : formatter.formatCell(value, column);
+  }
 
   return (
     <Card>
@@ -66,7 +82,7 @@ export function ExportPreview({
                 numberOfLines={1}
                 style={getCellStyle(column)}
               >
-                {getCellText(entry, edits.get(entry.key), column, formatter)}
+                {getExportedText(entry, column)}
               </Text>
             ))}
           </View>

@@ -169,7 +169,7 @@ export function ExportScreen({ route }) {
         {writtenEntries.length > 0 && (
           <Section title={text.preview}>
             <ExportPreview
-              {...{ catalogueId, columns, hasThumbnails }}
+              {...{ catalogueId, columns, format, hasThumbnails }}
               entries={writtenEntries}
               edits={isChecksumFile ? NO_EDITS : content.edits}
             />

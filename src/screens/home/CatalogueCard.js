@@ -48,22 +48,23 @@ export function CatalogueCard({ catalogue, onOpen, onShowActions, onDelete }) {
   const details = `${strings.common.formatRowCount(catalogue.rowCount)} · ${strings.home.formatUpdatedAt(catalogue.updatedAt)}`;
 
   const renderDeleteButton = (_progress, _translation, swipeable) => (
-    <GesturePressable
-      role="button"
-      aria-label={strings.common.delete}
-      aria-hidden={!isSwiped}
-      disabled={!isSwiped}
-      style={styles.deleteButton}
-      onPress={() => {
-        swipeable.close();
-        onDelete();
-      }}
-    >
-      <Icon name="trash-can-outline" color="onError" />
-      <Text variant="captionStrong" color="onError">
-        {strings.common.delete}
-      </Text>
-    </GesturePressable>
+    <View aria-hidden={!isSwiped} style={styles.deleteAction}>
+      <GesturePressable
+        role="button"
+        accessibilityLabel={strings.common.delete}
+        disabled={!isSwiped}
+        style={styles.deleteButton}
+        onPress={() => {
+          swipeable.close();
+          onDelete();
+        }}
+      >
+        <Icon name="trash-can-outline" color="onError" />
+        <Text variant="captionStrong" color="onError">
+          {strings.common.delete}
+        </Text>
+      </GesturePressable>
+    </View>
   );
 
   return (
@@ -77,7 +78,7 @@ export function CatalogueCard({ catalogue, onOpen, onShowActions, onDelete }) {
       <View style={styles.card}>
         <GesturePressable
           role="button"
-          aria-label={[
+          accessibilityLabel={[
             catalogue.name,
             statusLabel,
             catalogue.sourceLabel,
@@ -156,6 +157,7 @@ const useStyles = createStylesHook(colors => ({
   },
   kindSegment: { height: 5, minWidth: 5, borderRadius: radius.pill },
   moreButton: { position: 'absolute', top: spacing.lg, right: spacing.xs },
+  deleteAction: { flexDirection: 'row' },
   deleteButton: {
     minWidth: 96,
     alignItems: 'center',

@@ -44,12 +44,7 @@ export function KindChart({ summary, measure }) {
     measure === 'sizeBytes' ? figures : [figures[1], figures[0]];
   return (
     <View accessible style={styles.chart}>
-      <Svg
-        aria-hidden
-        width={SIZE}
-        height={SIZE}
-        style={StyleSheet.absoluteFill}
-      >
+      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
         <G transform={`rotate(-90 ${CENTER} ${CENTER})`}>
           {createArcs(summary.kinds, measure).map(
             ({ kind, offset, length }) => (

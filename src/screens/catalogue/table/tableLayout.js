@@ -2,6 +2,7 @@ import { getColumnWidth } from '../../../common/columnWidths';
 
 const NAME_WIDTH_SHARE = 0.5;
 const LARGE_TEXT_NAME_WIDTH_SHARE = 0.6;
+const MIN_NAME_WIDTH = 176;
 const MAX_NAME_WIDTH = 300;
 // The padding and thumbnail beside a name.
 const NAME_DECORATION_WIDTH = 68;
@@ -32,11 +33,15 @@ export function createTableLayout({
   });
   const nameWidthShare =
     fontScale > 1 ? LARGE_TEXT_NAME_WIDTH_SHARE : NAME_WIDTH_SHARE;
-  const minNameWidth = Math.min(
+  const preferredNameWidth = Math.min(
     Math.round(viewportWidth * nameWidthShare),
     MAX_NAME_WIDTH * fontScale,
   );
-  const nameWidth = Math.max(minNameWidth, viewportWidth - scrollingWidth);
+  const nameWidth = Math.max(
+    MIN_NAME_WIDTH,
+    preferredNameWidth,
+    viewportWidth - scrollingWidth,
+  );
   return {
     cells,
     nameWidth,
