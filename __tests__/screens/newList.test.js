@@ -156,26 +156,22 @@ describe('dropped files', () => {
     expect(screen.getByText('20 of 20 shown')).toBeOnTheScreen();
   });
 
-  test('are accepted or refused with a message in Delete mode', async () => {
+  test('open New list in Delete mode', async () => {
     const fakes = await renderList();
     await pressButton('Delete');
     await dropFiles(fakes, droppedSource);
 
-    expect(
-      screen.getByText(/^New list$|drop the files again/),
-    ).toBeOnTheScreen();
+    expect(getHeading('New list')).toBeOnTheScreen();
   });
 
-  test('are accepted or refused with a message while a sheet is open', async () => {
+  test('open New list while a sheet is open', async () => {
     const fakes = createPlatformFakes(THREE_FILES);
     await storeList(fakes);
     await renderApp(fakes);
     await pressButton(`More for ${LIST_NAME}`);
     await dropFiles(fakes, droppedSource);
 
-    expect(
-      screen.getByText(/^New list$|drop the files again/),
-    ).toBeOnTheScreen();
+    expect(getHeading('New list')).toBeOnTheScreen();
   });
 });
 

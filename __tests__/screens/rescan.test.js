@@ -6,6 +6,7 @@ import {
   SOURCE_PATH,
 } from '../../test/appFixtures';
 import {
+  createFillableFakes,
   editCell,
   exportCsvRecords,
   removeRow,
@@ -154,6 +155,20 @@ describe('picked files', () => {
 
     expect(getToast()).toHaveTextContent('1 row added');
     expect(getRowNames()).toEqual(['a.txt', 'c.txt']);
+  });
+
+  test('a failed Add files offers no retry, because the pick is released', async () => {
+    const fakes = createFillableFakes();
+    fakes.device.pickedSource = pickFiles(['a.txt']);
+    await renderStoredList(fakes);
+    fakes.device.pickedSource = pickFiles(['c.txt']);
+    fakes.setDiskFull(true);
+    await runListAction('Add files');
+
+    expect(screen.getByText(/out of space/)).toBeOnTheScreen();
+    expect(queryButton('Try again')).toBeNull();
+    await pressButton('Back');
+    expect(getRowNames()).toEqual(['a.txt']);
   });
 
   test('a folder list has no Add files', async () => {
