@@ -8,7 +8,7 @@ const LIGHT_COLORS = {
   surface: '#FFFFFF',
   raisedSurface: '#FFFFFF',
   text: '#16233A',
-  secondaryText: '#566B80',
+  secondaryText: '#4F6378',
   heading: '#183D72',
   primary: '#183D72',
   onPrimary: '#FFFFFF',

@@ -1,6 +1,6 @@
 import { throwIfAborted } from './errors';
 
-const TIME_SLICE_MS = 30;
+const TIME_SLICE_MS = 24;
 
 /** React Native runs `setImmediate` as a microtask, so only a timer lets input and rendering through. */
 export function yieldToEventLoop() {
@@ -13,16 +13,25 @@ export function yieldToEventLoop() {
  *
  *     if (timeSlicer.isExpired()) await timeSlicer.yieldControl();
  *
- * `yieldControl` rejects with CANCELLED once `signal` is aborted.
+ * `yieldControl` rejects with CANCELLED once `signal` is aborted. Concurrent
+ * callers share one yield, or each would start a slice of its own back to back.
  */
 export function createTimeSlicer(signal) {
   let deadline = Date.now() + TIME_SLICE_MS;
+  let pendingYield = null;
+
+  async function startNextSlice() {
+    await yieldToEventLoop();
+    pendingYield = null;
+    deadline = Date.now() + TIME_SLICE_MS;
+  }
+
   return {
     isExpired: () => Date.now() >= deadline,
     async yieldControl() {
-      await yieldToEventLoop();
+      pendingYield ??= startNextSlice();
+      await pendingYield;
       throwIfAborted(signal);
-      deadline = Date.now() + TIME_SLICE_MS;
     },
   };
 }

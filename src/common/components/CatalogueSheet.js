@@ -1,7 +1,9 @@
 import { useApp } from '../AppContext';
+import { layoutStyles } from '../theme';
 import { Card } from './Card';
 import { ActionRow } from './ListRow';
 import { Sheet } from './Sheet';
+import { Caption } from './Text';
 import { KindIcon, Thumbnail } from './Thumbnail';
 
 export const SOURCE_ICONS = {
@@ -62,10 +64,13 @@ export function CatalogueSheet({ catalogue, menuItems, onDelete, onClose }) {
           isDestructive
           icon="trash-can-outline"
           title={strings.catalogueActions.delete}
-          detail={strings.common.filesUntouched}
+
           onPress={createHandler(onDelete)}
         />
       </Card>
+      <Caption style={layoutStyles.centeredText}>
+        {strings.common.filesUntouched}
+      </Caption>
     </Sheet>
   );
 }

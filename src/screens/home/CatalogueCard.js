@@ -52,6 +52,7 @@ export function CatalogueCard({ catalogue, onOpen, onShowActions, onDelete }) {
       <GesturePressable
         role="button"
         accessibilityLabel={strings.common.delete}
+        tabIndex={isSwiped ? 0 : -1}
         disabled={!isSwiped}
         style={styles.deleteButton}
         onPress={() => {

@@ -29,8 +29,8 @@ export const TableRow = memo(function EntryRow({
   );
   const texts = [
     name,
-    ...getMarkLabels(entry, entryEdits, strings),
     ...cellTexts,
+    ...getMarkLabels(entry, entryEdits, strings),
   ];
 
   return (
