@@ -74,6 +74,11 @@ describe('photoPermission', () => {
     expect(await subject.photoPermission.getStatus()).toBe('granted');
   });
 
+  test('counts a first refusal, which Android reports as denied', async () => {
+    device.permissionResponse = 'denied';
+    expect(await subject.photoPermission.requestAccess()).toBe('refused');
+  });
+
   test('keeps a refusal after a restart', async () => {
     subject.setUserResponse('refused');
     await subject.photoPermission.requestAccess();

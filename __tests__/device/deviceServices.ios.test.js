@@ -88,6 +88,40 @@ describe('bookmarks', () => {
     }
     expect(device.openScopePaths.size).toBe(256);
   });
+
+  test('a file stays readable when it is reopened while its scope is evicted', async () => {
+    const names = Array.from({ length: 257 }, (_, index) => `${index}.txt`);
+    names.forEach(name => writeFile(getSourcePath(name), 'x'));
+    const files = await subject.pickFiles(names);
+    const readFile = ({ uri }) => subject.fileSystem.readRange(uri, 0, 1);
+    for (const file of files) {
+      await readFile(file);
+    }
+    // Opening the first file evicts the second.
+    const results = await Promise.all(files.slice(0, 2).map(readFile));
+    expect(results.map(bytes => bytes.length)).toEqual([1, 1]);
+  });
+});
+
+describe('directory names', () => {
+  const DRIVES = 'LiveFiles/com.apple.filesystems.userfsd';
+  const VOLUME_ID = '0E239BC6-F960-3107-89CF-1C97F78BB46B';
+
+  test.each([
+    ['AppGroup/File Provider Storage', 'On this device', 'On this device'],
+    ['Mobile Documents/com~apple~CloudDocs', 'iCloud Drive', 'iCloud Drive'],
+    [`${DRIVES}/${VOLUME_ID}`, 'External drive', 'External drive'],
+    [`${DRIVES}/CAMERA`, 'CAMERA', 'CAMERA'],
+    [`${DRIVES}/${VOLUME_ID}/DCIM/100`, '100', 'DCIM / 100'],
+  ])('%s is named %s', async (relativePath, name, label) => {
+    const directoryPath = `${paths.cache}/${relativePath}`;
+    fs.mkdirSync(directoryPath, { recursive: true });
+    device.selectedPaths = [directoryPath];
+    expect(await subject.sourcePicker.pickDirectory()).toMatchObject({
+      name,
+      label,
+    });
+  });
 });
 
 describe('listing', () => {

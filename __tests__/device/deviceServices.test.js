@@ -179,6 +179,16 @@ describe('thumbnailGenerator', () => {
     expect(fs.readdirSync(paths.cache)).toEqual(['list-thumbnails']);
   });
 
+  test('leaves no temporary file when the thumbnail cannot be stored', async () => {
+    // A file at the directory's path makes its creation fail.
+    fs.writeFileSync(`${paths.documents}/list-thumbnails`, '');
+    await expectErrorCode(
+      createPoster({ isPersistent: true }),
+      ErrorCode.IO_FAILED,
+    );
+    expect(fs.readdirSync(paths.cache)).toEqual([]);
+  });
+
   test('replaces a thumbnail of the same name', async () => {
     await createPoster();
     expect(await createPoster({ maxSize: 128 })).toMatchObject({ width: 128 });

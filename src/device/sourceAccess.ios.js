@@ -3,7 +3,6 @@
 import { createError, ErrorCode } from '../runtime/errors';
 import { hasPath } from './appFiles';
 import {
-  formatLabel,
   hasLastingAccess,
   showDirectoryPicker,
   showFilePicker,
@@ -11,19 +10,10 @@ import {
 import { encodePath, getBaseName, getFilePath, getFileUri } from './fileUris';
 import { createBookmarks, isBookmarkUri } from './ios/bookmarks';
 import { accessCloudPath, replacePlaceholder } from './ios/cloudPlaceholders';
+import { getDirectoryLabel, getDirectoryName } from './ios/directoryNames';
 import { createPhotoLibrary, isPhotoUri, pickPhotos } from './ios/photoLibrary';
 import { listPath, statPath } from './nativeFiles';
 import { createSourceReader } from './sourceReader';
-
-// The roots of On My iPhone, iCloud Drive and external drives.
-const PROVIDER_ROOT_PATTERN =
-  /\/(?:File Provider Storage|com~apple~CloudDocs|com\.apple\.filesystems\.userfsd\/[^/]+)\/(.+)$/;
-
-function getDirectoryLabel(path) {
-  return formatLabel(
-    PROVIDER_ROOT_PATTERN.exec(path)?.[1] ?? getBaseName(path),
-  );
-}
 
 export function createSourceAccess({ deviceStore, photoPermission }) {
   const bookmarks = createBookmarks(deviceStore);
@@ -91,9 +81,14 @@ export function createSourceAccess({ deviceStore, photoPermission }) {
       if (directory === null) {
         return null;
       }
-      const { uri, name } = await registerItem(directory);
-      const label = getDirectoryLabel(getFilePath(directory.uri));
-      return { type: 'directory', uri, name, label };
+      const { uri } = await registerItem(directory);
+      const path = getFilePath(directory.uri);
+      return {
+        type: 'directory',
+        uri,
+        name: getDirectoryName(path),
+        label: getDirectoryLabel(path),
+      };
     },
 
     async pickFiles() {

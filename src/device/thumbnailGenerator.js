@@ -72,7 +72,12 @@ export function createThumbnailGenerator(sourceReader) {
       const { path, width, height } = await resize(nativePath, maxSize);
       const getPath = isPersistent ? getPersistentPath : getCachePath;
       const thumbnailPath = getPath(getRelativePath({ groupId, name }));
-      await moveFile(path, thumbnailPath);
+      try {
+        await moveFile(path, thumbnailPath);
+      } catch (error) {
+        await removePath(path);
+        throw error;
+      }
       return { uri: getFileUri(thumbnailPath), width, height };
     },
 

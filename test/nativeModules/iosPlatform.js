@@ -48,17 +48,18 @@ function createStat(filePath) {
 function createPickedItem(filePath) {
   const bookmark = randomUUID();
   device.pathsByBookmark.set(bookmark, filePath);
-  return { uri: getFileUrl(filePath), bookmarkStatus: 'success', bookmark };
+  return {
+    uri: getFileUrl(filePath),
+    name: path.basename(filePath),
+    bookmarkStatus: 'success',
+    bookmark,
+  };
 }
 
 const documentPicker = {
   pickDirectory: async () => createPickedItem(getSelectedPaths()[0]),
 
-  pick: async () =>
-    getSelectedPaths().map(filePath => ({
-      ...createPickedItem(filePath),
-      name: path.basename(filePath),
-    })),
+  pick: async () => getSelectedPaths().map(createPickedItem),
 
   async resolveBookmark(bookmark) {
     const filePath = device.pathsByBookmark.get(bookmark);

@@ -64,7 +64,8 @@ export function createBookmarks(deviceStore) {
     const scope = scopesById.get(id);
     scopesById.delete(id);
     const fileUri = await scope?.catch(() => null);
-    if (fileUri) {
+    // A scope reopened during the wait has replaced this one natively, and must stay open.
+    if (fileUri && !scopesById.has(id)) {
       await releaseSecureAccess([fileUri]);
     }
   }
