@@ -56,6 +56,19 @@ describe('Xcode project', () => {
     );
   });
 
+  test('has every target that its scheme refers to', () => {
+    const scheme = readText(
+      `${APP_DIRECTORY}.xcodeproj/xcshareddata/xcschemes/${appName}.xcscheme`,
+    );
+    const targetIds = Array.from(
+      scheme.matchAll(/BlueprintIdentifier = "(\w+)"/g),
+      ([, targetId]) => targetId,
+    );
+    expect(new Set(targetIds)).toEqual(
+      new Set([project.getFirstTarget().uuid]),
+    );
+  });
+
   test.each(['Debug', 'Release'])('%s has the id and version', buildName => {
     const getSetting = name =>
       removeQuotes(project.getBuildProperty(name, buildName, appName));
@@ -77,10 +90,14 @@ describe('Info.plist', () => {
     );
   });
 
-  test('asks for the photo library only', () => {
+  // App Store validation requires one for each linked API, and image-picker links the camera's.
+  test('has a usage description for the camera and the photo library', () => {
     expect(
       Object.keys(info).filter(key => key.endsWith('UsageDescription')),
-    ).toEqual(['NSPhotoLibraryUsageDescription']);
+    ).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
+  });
+
+  test('can request the photo library permission only', () => {
     expect(readText('ios/Podfile')).toContain(
       "setup_permissions(['PhotoLibrary'])",
     );
