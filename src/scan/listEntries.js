@@ -116,7 +116,8 @@ export async function listEntries({
       stats.sort(compareNames);
     }
     for (const stat of stats) {
-      const entry = createEntry(stat, pathPrefix + stat.name);
+      // With long paths on Hermes, `+` doubles the longest pause of a scan.
+      const entry = createEntry(stat, pathPrefix.concat(stat.name));
       if (matchesKindFilter(entry, kindFilter) && !addEntry(entry)) {
         return false;
       }
