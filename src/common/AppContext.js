@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { createFormatter } from '../catalogue/formatter';
@@ -33,29 +34,32 @@ export function useApp() {
   return useContext(AppContext);
 }
 
-export function useAppStore(selector) {
-  return useStore(useApp().store, selector);
-}
-
 export function useSettings() {
-  return useAppStore(state => state.settings);
+  return useStore(useApp().store, state => state.settings);
 }
 
-/** Keeps the last defined value, so that a screen still renders while it slides out after its data is gone. */
-function useRetainedValue(value) {
+/**
+ * Selects state for a screen. A screen that is covered, or sliding out after its
+ * data is gone, keeps its last value and so does not re-render on each edit.
+ */
+export function useScreenState(selector) {
+  const isFocused = useIsFocused();
+  const value = useStore(useApp().store, state =>
+    isFocused ? selector(state) : undefined,
+  );
   const [retainedValue, setRetainedValue] = useState(value);
   if (value !== undefined && value !== retainedValue) {
     setRetainedValue(value);
   }
-  return value ?? retainedValue;
+  return value === undefined ? retainedValue : value;
 }
 
 export function useCatalogue(catalogueId) {
-  return useRetainedValue(
-    useAppStore(state => state.catalogues.find(({ id }) => id === catalogueId)),
+  return useScreenState(state =>
+    state.catalogues.find(({ id }) => id === catalogueId),
   );
 }
 
 export function useContent(catalogueId) {
-  return useRetainedValue(useAppStore(state => state.contentById[catalogueId]));
+  return useScreenState(state => state.contentById[catalogueId]);
 }

@@ -5,31 +5,51 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { createStore, useStore } from 'zustand';
 import { EMPTY_FILTER, queryEntries } from '../catalogue/query';
 
 const CatalogueViewContext = createContext(null);
-
-function createViewStore() {
-  return createStore(setState => ({
-    filter: EMPTY_FILTER,
-    /** The result of `findDuplicates` while the Duplicates filter is on. */
-    duplicates: null,
-    updateFilter: patch =>
-      setState(({ filter }) => ({ filter: { ...filter, ...patch } })),
-    setDuplicates: duplicates => setState({ duplicates }),
-    clearFilters: () => setState({ filter: EMPTY_FILTER, duplicates: null }),
-  }));
-}
+const TypedSearchTextContext = createContext('');
 
 /** Holds the search and filters of the open catalogue, which several screens share. */
 export function CatalogueViewProvider({ children }) {
-  const [store] = useState(createViewStore);
-  return <CatalogueViewContext value={store}>{children}</CatalogueViewContext>;
+  const [typedSearchText, setSearchText] = useState('');
+  const [chipFilter, setChipFilter] = useState(EMPTY_FILTER);
+  const [duplicates, setDuplicates] = useState(null);
+  // A keystroke renders only the search field. The rows follow in a render that the next keystroke can interrupt.
+  const searchText = useDeferredValue(typedSearchText);
+
+  const view = useMemo(
+    () => ({
+      filter: { ...chipFilter, searchText },
+      duplicates,
+      setDuplicates,
+      setSearchText,
+      updateFilter: patch => setChipFilter(filter => ({ ...filter, ...patch })),
+      clearFilters() {
+        setSearchText('');
+        setChipFilter(EMPTY_FILTER);
+        setDuplicates(null);
+      },
+    }),
+    [chipFilter, searchText, duplicates],
+  );
+
+  return (
+    <CatalogueViewContext value={view}>
+      <TypedSearchTextContext value={typedSearchText}>
+        {children}
+      </TypedSearchTextContext>
+    </CatalogueViewContext>
+  );
 }
 
-export function useCatalogueView(selector) {
-  return useStore(useContext(CatalogueViewContext), selector);
+/** `duplicates` is the result of `findDuplicates` while the Duplicates filter is on, and otherwise null. */
+export function useCatalogueView() {
+  return useContext(CatalogueViewContext);
+}
+
+export function useTypedSearchText() {
+  return useContext(TypedSearchTextContext);
 }
 
 function getDuplicateEntries(entries, duplicates) {
@@ -39,10 +59,9 @@ function getDuplicateEntries(entries, duplicates) {
   );
 }
 
-/** Returns the entries that pass the filters, in screen order. The query lags behind typing instead of blocking it. */
+/** Returns the entries that pass the filters, in screen order.  */
 export function useShownEntries(content, sort) {
-  const filter = useDeferredValue(useCatalogueView(view => view.filter));
-  const duplicates = useCatalogueView(view => view.duplicates);
+  const { filter, duplicates } = useCatalogueView();
   return useMemo(() => {
     const entries = queryEntries(content, filter, sort);
     return duplicates === null

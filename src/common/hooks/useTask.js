@@ -28,6 +28,7 @@ export function useTask() {
         return undefined;
       }
       abortControllerRef.current = new AbortController();
+      const { signal } = abortControllerRef.current;
       const estimateProgress = createProgressEstimator();
       setProgress(INITIAL_PROGRESS);
       setIsRunning(true);
@@ -35,9 +36,13 @@ export function useTask() {
       services.systemUi.setKeepAwake(true);
       try {
         return await task({
-          signal: abortControllerRef.current.signal,
-          onProgress: update =>
-            setProgress(estimateProgress(update, Date.now())),
+          signal,
+          onProgress(update) {
+            // A cancelled task still reports its final save, which would read as 100%.
+            if (!signal.aborted) {
+              setProgress(estimateProgress(update, Date.now()));
+            }
+          },
         });
       } finally {
         services.systemUi.setKeepAwake(false);

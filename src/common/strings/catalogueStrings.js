@@ -52,7 +52,7 @@ export function createCatalogueStrings({
       limitSheet: {
         title: 'Folders not finished',
         message:
-          'These folders are not listed in full. Make a separate list for each.',
+          'These folders are not listed in full. List them, their subfolders or each kind of file separately.',
       },
       locationRedacted:
         'GPS and hashes of photos and videos are blank, because photo access is off. Allow it, then rescan.',

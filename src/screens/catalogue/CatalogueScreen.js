@@ -13,7 +13,7 @@ import { OpenCatalogue } from './OpenCatalogue';
 function useOpenedCatalogue(catalogueId) {
   const { actions } = useApp();
   const catalogue = useCatalogue(catalogueId);
-  const clearFilters = useCatalogueView(view => view.clearFilters);
+  const { clearFilters } = useCatalogueView();
   const runAction = useRunAction();
   const [isOpen, setIsOpen] = useState(false);
   const [isSourceChecked, setIsSourceChecked] = useState(false);
@@ -50,7 +50,7 @@ export function CatalogueScreen({ navigation, route }) {
     useOpenedCatalogue(catalogueId);
   const content = useContent(catalogueId);
 
-  if (isOpen) {
+  if (isOpen && content !== undefined) {
     return (
       <OpenCatalogue
         catalogue={catalogue}

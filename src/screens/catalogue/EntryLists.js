@@ -95,7 +95,7 @@ export function WarningList({ entries, ...listProps }) {
 
 export function DuplicateList({ entries, ...listProps }) {
   const { strings } = useApp();
-  const duplicates = useCatalogueView(view => view.duplicates);
+  const { duplicates } = useCatalogueView();
   const groups = useMemo(() => {
     const shownKeys = new Set(entries.map(entry => entry.key));
     return duplicates.groups.map(group => ({

@@ -7,7 +7,7 @@ import { useRestoreRemoved } from './useRestoreRemoved';
 /** Says why no row is shown, and offers the way out. */
 export function NoRowsState({ catalogue, content, scanActions }) {
   const { strings } = useApp();
-  const clearFilters = useCatalogueView(view => view.clearFilters);
+  const { clearFilters } = useCatalogueView();
   const restoreRemoved = useRestoreRemoved(catalogue, content);
   const text = strings.noRows;
 

@@ -19,14 +19,11 @@ import { useScanReport } from './useScanReport';
 import { useScreenProps } from './useScreenProps';
 
 function useEntryListComponent(viewMode) {
-  const isShowingDuplicates = useCatalogueView(
-    view => view.duplicates !== null,
-  );
-  const isShowingWarnings = useCatalogueView(view => view.filter.hasWarning);
-  if (isShowingDuplicates) {
+  const { filter, duplicates } = useCatalogueView();
+  if (duplicates !== null) {
     return DuplicateList;
   }
-  if (isShowingWarnings) {
+  if (filter.hasWarning) {
     return WarningList;
   }
   return viewMode === 'tiles' ? TileGrid : CatalogueTable;

@@ -21,8 +21,8 @@ export function useNotices(catalogue, content, scanActions) {
   const { actions, services, strings } = useApp();
   const showSheet = useShowSheet();
   const runAction = useRunAction();
-  const isShowingWarnings = useCatalogueView(view => view.filter.hasWarning);
-  const updateFilter = useCatalogueView(view => view.updateFilter);
+  const { filter, updateFilter } = useCatalogueView();
+  const isShowingWarnings = filter.hasWarning;
   const text = strings.notices;
   const isPartial = catalogue.status === 'partial';
   const isAtLimit = isPartial && catalogue.partialReason === 'limit';

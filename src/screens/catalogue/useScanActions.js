@@ -12,7 +12,7 @@ export function useScanActions(catalogue) {
   const confirm = useConfirm();
   const runAction = useRunAction();
   const { pickSource } = useSourcePicker();
-  const setDuplicates = useCatalogueView(view => view.setDuplicates);
+  const { setDuplicates } = useCatalogueView();
 
   function startScan(mode, source) {
     setDuplicates(null);

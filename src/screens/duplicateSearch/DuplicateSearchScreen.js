@@ -10,7 +10,7 @@ export function DuplicateSearchScreen({ navigation, route }) {
   const { services, strings } = useApp();
   const catalogue = useCatalogue(route.params.catalogueId);
   const content = useContent(route.params.catalogueId);
-  const setDuplicates = useCatalogueView(view => view.setDuplicates);
+  const { setDuplicates } = useCatalogueView();
   const confirmMediaAccess = useConfirmMediaAccess();
   const showToast = useShowToast();
 

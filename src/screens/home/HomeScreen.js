@@ -1,5 +1,5 @@
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useApp, useAppStore } from '../../common/AppContext';
+import { useApp, useScreenState } from '../../common/AppContext';
 import { SectionTitle } from '../../common/components/Card';
 import { CatalogueSheet } from '../../common/components/CatalogueSheet';
 import { EmptyState } from '../../common/components/EmptyState';
@@ -34,8 +34,8 @@ function PhotoAccessNotice({ photoStatus }) {
 
 export function HomeScreen({ navigation }) {
   const { strings } = useApp();
-  const catalogues = useAppStore(state => state.catalogues);
-  const loadError = useAppStore(state => state.loadError);
+  const catalogues = useScreenState(state => state.catalogues);
+  const loadError = useScreenState(state => state.loadError);
   const { photoStatus, pickSource } = useSourcePicker();
   const { renameCatalogue, deleteCatalogue } = useCatalogueActions();
   const showSheet = useShowSheet();

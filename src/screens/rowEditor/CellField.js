@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useApp } from '../../common/AppContext';
 import { getCellText } from '../../common/cellText';
@@ -27,7 +27,7 @@ function getInputMode(column) {
     : (INPUT_MODES[column.type] ?? 'text');
 }
 
-export function CellField(fieldProps) {
+export const CellField = memo(function EditableField(fieldProps) {
   const { column, onReveal } = fieldProps;
   const fieldRef = useRef(null);
   const styles = useStyles();
@@ -87,7 +87,7 @@ export function CellField(fieldProps) {
       )}
     </View>
   );
-}
+});
 
 export function ReadOnlyField({ entry, entryEdits, column }) {
   const styles = useStyles();

@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { getCellValue } from '../../catalogue/cellValues';
 import { useApp, useCatalogue, useContent } from '../../common/AppContext';
 import { useShownEntries } from '../../common/CatalogueViewContext';
 import { Card, Section } from '../../common/components/Card';
@@ -107,7 +108,11 @@ export function RowEditorScreen({ navigation, route }) {
                 ) : (
                   <CellField
                     key={column.key}
-                    {...{ catalogueId, entry, entryEdits, column }}
+                    catalogueId={catalogueId}
+                    entryKey={entry.key}
+                    column={column}
+                    value={getCellValue(entry, entryEdits, column.key)}
+                    edit={entryEdits?.[column.key]}
                     onUnsavedChange={reportUnsaved}
                     onReveal={revealView}
                   />

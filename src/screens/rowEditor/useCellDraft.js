@@ -1,33 +1,29 @@
 import { useState } from 'react';
-import { getCellValue } from '../../catalogue/cellValues';
 import { useApp } from '../../common/AppContext';
 import { useParseInput } from '../../common/hooks/useParseInput';
 
 /** The text of one field. Valid text is saved as it is typed; other text stays on screen with its error. */
 export function useCellDraft({
   catalogueId,
-  entry,
-  entryEdits,
+  entryKey,
   column,
+  value,
+  edit,
   onUnsavedChange,
 }) {
   const { actions, formatter, strings } = useApp();
   const parseInput = useParseInput();
   // `initialEdit` and `initialText` are the cell's edit and text before typing began.
   const [draft, setDraft] = useState(null);
-  const edit = entryEdits?.[column.key];
-  const savedText = formatter.formatInput(
-    getCellValue(entry, entryEdits, column.key),
-    column,
-  );
+  const savedText = formatter.formatInput(value, column);
 
-  /** Returns the message of a failed write, or undefined. An undefined `value` removes the edit. */
-  function saveEdit(value) {
+  /** Returns the message of a failed write, or undefined. An undefined `newEdit` removes the edit. */
+  function saveEdit(newEdit) {
     try {
-      if (value === undefined) {
-        actions.revertEdit(catalogueId, entry.key, column.key);
+      if (newEdit === undefined) {
+        actions.revertEdit(catalogueId, entryKey, column.key);
       } else {
-        actions.setEdit(catalogueId, entry.key, column.key, value);
+        actions.setEdit(catalogueId, entryKey, column.key, newEdit);
       }
       return undefined;
     } catch (error) {

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 
 /**
  * The system keeps the caret above the keyboard, but not the error below it.
@@ -10,7 +10,7 @@ export function useRevealView() {
   const viewportHeightRef = useRef(0);
   const scrollOffsetRef = useRef(0);
 
-  function revealView(view) {
+  const revealView = useCallback(view => {
     view.measureLayout(
       scrollViewRef.current.getInnerViewRef(),
       (_left, top, _width, height) => {
@@ -23,7 +23,7 @@ export function useRevealView() {
         }
       },
     );
-  }
+  }, []);
 
   const scrollProps = {
     ref: scrollViewRef,

@@ -104,7 +104,7 @@ export function SummaryScreen({ navigation, route }) {
   const catalogue = useCatalogue(catalogueId);
   const content = useContent(catalogueId);
   const { edits } = content;
-  const updateFilter = useCatalogueView(view => view.updateFilter);
+  const { updateFilter } = useCatalogueView();
   // Fixed on entry, so that the chart does not change while the screen slides out with a new filter.
   const [entries] = useState(useShownEntries(content, catalogue.sort));
   const summary = useMemo(

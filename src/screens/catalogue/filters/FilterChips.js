@@ -10,9 +10,8 @@ import { SizeFilterSheet } from './SizeFilterSheet';
 
 export function FilterChips({ catalogue }) {
   const { strings } = useApp();
-  const { filter, duplicates, updateFilter, setDuplicates } = useCatalogueView(
-    view => view,
-  );
+  const { filter, duplicates, updateFilter, setDuplicates } =
+    useCatalogueView();
   const showSheet = useShowSheet();
   const navigation = useNavigation();
   const text = strings.filters;

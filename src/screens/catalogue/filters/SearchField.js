@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 import { useApp } from '../../../common/AppContext';
-import { useCatalogueView } from '../../../common/CatalogueViewContext';
+import {
+  useCatalogueView,
+  useTypedSearchText,
+} from '../../../common/CatalogueViewContext';
 import { IconButton } from '../../../common/components/Button';
 import { Icon } from '../../../common/components/Icon';
 import { useFontScale } from '../../../common/hooks/useFontScale';
@@ -22,8 +25,8 @@ export function SearchField() {
   const styles = useStyles();
   const colors = useColors();
   const { strings } = useApp();
-  const searchText = useCatalogueView(view => view.filter.searchText);
-  const updateFilter = useCatalogueView(view => view.updateFilter);
+  const searchText = useTypedSearchText();
+  const { setSearchText } = useCatalogueView();
   const isNarrow =
     useWindowDimensions().width < MIN_FULL_PLACEHOLDER_WIDTH * useFontScale();
   const [isFocused, setIsFocused] = useState(false);
@@ -43,7 +46,7 @@ export function SearchField() {
         returnKeyType="search"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.input}
-        onChangeText={text => updateFilter({ searchText: text })}
+        onChangeText={setSearchText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
       />
@@ -52,7 +55,7 @@ export function SearchField() {
           icon="close-circle"
           color="secondaryText"
           label={strings.filters.clearSearch}
-          onPress={() => updateFilter({ searchText: '' })}
+          onPress={() => setSearchText('')}
         />
       )}
     </View>
