@@ -1,3 +1,4 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import { md5 } from 'js-md5';
 import { sha256 } from 'js-sha256';
 import {
@@ -21,18 +22,6 @@ function splitPath(path) {
     parentPath: path.slice(0, Math.max(separatorIndex, 0)),
     name: path.slice(separatorIndex + 1),
   };
-}
-
-function concatenateBytes(chunks) {
-  const bytes = new Uint8Array(
-    chunks.reduce((total, chunk) => total + chunk.length, 0),
-  );
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 /**
@@ -145,7 +134,7 @@ export function createMemoryFileSystem() {
           chunks.push(new Uint8Array(bytes));
         },
         async close() {
-          disk.writeFile(path, concatenateBytes(chunks));
+          disk.writeFile(path, concatBytes(...chunks));
         },
       };
     },

@@ -1,9 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { layoutStyles, spacing } from '../theme';
+import { spacing } from '../theme';
 import { FigureLayout } from './FigureLayout';
+import { Headline } from './Headline';
 import { Illustration } from './Illustration';
-import { Text } from './Text';
 
 const MIN_TALL_HEIGHT = 700;
 
@@ -21,18 +21,11 @@ export function EmptyState({ title, message, badgeIcon, tone, children }) {
         />
       }
     >
-      <Text
-        role="heading"
-        aria-level={2}
+      <Headline
+        title={title}
+        message={message}
         variant={badgeIcon ? 'heading' : 'title'}
-        color="heading"
-        style={layoutStyles.centeredText}
-      >
-        {title}
-      </Text>
-      <Text color="secondaryText" style={layoutStyles.centeredText}>
-        {message}
-      </Text>
+      />
       <View style={styles.actions}>{children}</View>
     </FigureLayout>
   );

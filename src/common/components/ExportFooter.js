@@ -4,6 +4,7 @@ import { useProgressAnnouncement } from '../hooks/useProgressAnnouncement';
 import { createStylesHook, layoutStyles, radius, spacing } from '../theme';
 import { Button } from './Button';
 import { Notice } from './Notice';
+import { ProgressView } from './ProgressView';
 import { Caption, Text } from './Text';
 
 function ExportProgress({ task }) {
@@ -17,15 +18,7 @@ function ExportProgress({ task }) {
   useProgressAnnouncement(label, fraction);
   return (
     <>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.floor(fraction * 100)}
-        style={styles.progress}
-      >
+      <ProgressView label={label} fraction={fraction} style={styles.progress}>
         <View style={layoutStyles.row}>
           <Text variant="labelStrong" style={layoutStyles.fill}>
             {label}
@@ -39,7 +32,7 @@ function ExportProgress({ task }) {
         <View style={styles.track}>
           <View style={[styles.bar, { width: `${fraction * 100}%` }]} />
         </View>
-      </View>
+      </ProgressView>
       <Button
         variant="secondary"
         label={strings.common.cancel}

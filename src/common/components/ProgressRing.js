@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
-import { Animated, Easing, StyleSheet, View } from 'react-native';
+import { Animated, Easing, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 import { HAS_NATIVE_DRIVER, useColors } from '../theme';
+import { ProgressView } from './ProgressView';
 
 const SIZE = 208;
 const STROKE_WIDTH = 14;
@@ -50,15 +51,7 @@ export function ProgressRing({ label, fraction, children }) {
   const isMotionReduced = useReducedMotion();
   const rotate = useRotation(fraction === null && !isMotionReduced);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={fraction === null ? undefined : Math.floor(fraction * 100)}
-      style={styles.ring}
-    >
+    <ProgressView label={label} fraction={fraction} style={styles.ring}>
       <Animated.View
         style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}
       >
@@ -76,7 +69,7 @@ export function ProgressRing({ label, fraction, children }) {
         </Svg>
       </Animated.View>
       {children}
-    </View>
+    </ProgressView>
   );
 }
 

@@ -6,13 +6,13 @@ import { Card, CardSegment } from '../../common/components/Card';
 import { ChoiceChips } from '../../common/components/Chip';
 import { ExportFooter } from '../../common/components/ExportFooter';
 import { FileName } from '../../common/components/FileName';
+import { Headline } from '../../common/components/Headline';
 import { Icon } from '../../common/components/Icon';
 import { ActionRow, ListRow } from '../../common/components/ListRow';
 import { Notice, TONE_ICONS } from '../../common/components/Notice';
 import { Screen } from '../../common/components/Screen';
 import { Sheet } from '../../common/components/Sheet';
 import { useShowSheet } from '../../common/components/SheetProvider';
-import { Text } from '../../common/components/Text';
 import { KindIcon, Thumbnail } from '../../common/components/Thumbnail';
 import { useExportJob } from '../../common/hooks/useExportJob';
 import { FORMAT_ICONS, layoutStyles, spacing } from '../../common/theme';
@@ -49,18 +49,7 @@ function VerdictCard({ tone, title, message }) {
     <Card>
       <View style={styles.verdict}>
         <Icon name={TONE_ICONS[tone]} size={48} color={tone} />
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="heading"
-          color="heading"
-          style={layoutStyles.centeredText}
-        >
-          {title}
-        </Text>
-        <Text color="secondaryText" style={layoutStyles.centeredText}>
-          {message}
-        </Text>
+        <Headline title={title} message={message} />
       </View>
     </Card>
   );
