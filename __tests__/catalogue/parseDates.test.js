@@ -50,6 +50,8 @@ test.each([
   ['YYYY-MM-DD', '25/04/2026', '2026-04-25'],
   ['YYYY-MM-DD', '04/25/2026', '2026-04-25'],
   ['D MMM YYYY', '04/04/2026', '2026-04-04'],
+  ['D MMM YYYY', '03.04.2026', '2026-04-03'],
+  ['YYYY-MM-DD', '03.04.2026', '2026-04-03'],
 ])('under %s, "%s" is %s', (dateFormat, text, expectedDay) => {
   expect(parseInput('capturedAt', text, dateFormat)).toEqual({
     value: `${expectedDay}T00:00:00`,
@@ -60,6 +62,7 @@ test.each([
   ['D MMM YYYY', '03/04/2026'],
   ['YYYY-MM-DD', '03/04/2026'],
   ['MM/DD/YYYY', '03.04.2026'],
+  ['MMM D, YYYY', '03.04.2026'],
   ['DD/MM/YYYY', '03/04/26'],
   ['D MMM YYYY', '3 Apr 26'],
 ])('under %s, "%s" is ambiguous', (dateFormat, text) => {

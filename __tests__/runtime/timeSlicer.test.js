@@ -16,6 +16,12 @@ test('a slice expires within 50 ms', () => {
   expect(timeSlicer.isExpired()).toBe(true);
 });
 
+test('a slice expires when the system clock is set back', () => {
+  const timeSlicer = createTimeSlicer();
+  currentTime = -3600000;
+  expect(timeSlicer.isExpired()).toBe(true);
+});
+
 test('yielding lets a timer run and starts a new slice', async () => {
   const timeSlicer = createTimeSlicer();
   const onTimer = jest.fn();

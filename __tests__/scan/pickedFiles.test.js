@@ -6,6 +6,7 @@ import {
   getSourcePath,
   interceptCall,
   JPEG_BYTES,
+  LATER_TIME,
   pickFiles,
   restartApp,
   SOURCE_PATH,
@@ -84,6 +85,18 @@ describe('Add files', () => {
     app.disk.writeFile(getSourcePath('Two/a.txt'), 'xyz');
     await app.scan({ mode: 'add', source: pickFiles(['Two/a.txt']) });
     expect(app.getPaths()).toEqual(['a.txt', 'a.txt', 'b.txt', 'c.txt']);
+  });
+
+  test('leaves the rows whose access has lapsed without a warning', async () => {
+    const app = await createPickedList(FILES, { isAccessTemporary: true });
+    app.disk.failPath(SOURCE_PATH);
+    app.disk.writeFile('New/d.txt', 'abc');
+    const source = createFilesSource(['New/d.txt']);
+    expect(await app.scan({ mode: 'add', source })).toMatchObject({
+      status: 'ready',
+      addedCount: 1,
+      warningCount: 0,
+    });
   });
 
   test('drops no row', async () => {
@@ -183,6 +196,38 @@ describe('picking the files again', () => {
     await reconnect(app, contentByPath);
     expect([...app.getContent().edits.keys()]).toEqual([getKey('One/a.txt')]);
     expect(app.getContent().entriesByKey.has(getKey('One/a.txt'))).toBe(true);
+  });
+
+  describe('with two files of equal name and size', () => {
+    const createTwoFileCatalogue = () =>
+      createPickedList({ 'One/a.txt': 'abc', 'Two/a.txt': 'xyz' });
+    const getEditedKeys = app => [...app.getContent().edits.keys()];
+
+    test('adds no row', async () => {
+      const app = await createTwoFileCatalogue();
+      await reconnect(app, { 'New/a.txt': 'abc', 'Newer/a.txt': 'xyz' });
+      expect(app.getPaths()).toEqual(['a.txt', 'a.txt']);
+    });
+
+    test('moves an edit to the only file of equal modification time', async () => {
+      const app = await createTwoFileCatalogue();
+      const attributes = { modifiedAt: LATER_TIME };
+      app.disk.writeFile(getSourcePath('One/a.txt'), 'abc', attributes);
+      await app.rescan();
+      app.actions.setEdit(app.id, getKey('One/a.txt'), 'title', 'Draft');
+      app.disk.writeFile('New/a.txt', 'xyz');
+      app.disk.writeFile('Newer/a.txt', 'abc', attributes);
+      const source = createFilesSource(['New/a.txt', 'Newer/a.txt']);
+      await app.scan({ mode: 'reconnect', source });
+      expect(getEditedKeys(app)).toEqual([getMemoryUri('Newer/a.txt')]);
+    });
+
+    test('leaves an edit with its row if the times are equal too', async () => {
+      const app = await createTwoFileCatalogue();
+      app.actions.setEdit(app.id, getKey('One/a.txt'), 'title', 'Draft');
+      await reconnect(app, { 'New/a.txt': 'abc', 'Newer/a.txt': 'xyz' });
+      expect(getEditedKeys(app)).toEqual([getKey('One/a.txt')]);
+    });
   });
 
   test('gives the edit of a dropped row to the file at its new location', async () => {

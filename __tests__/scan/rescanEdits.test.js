@@ -80,6 +80,19 @@ describe('when a name changes its Unicode normalisation', () => {
     expect(app.getCell(DECOMPOSED_NAME, 'title')).toBe('Draft');
   });
 
+  test('the edit follows a directory that can no longer be listed', async () => {
+    const app = await createScannedList({
+      'caf\u00e9/a.txt': 'abc',
+      'b.txt': 'abc',
+    });
+    app.actions.setEdit(app.id, 'caf\u00e9', 'title', 'Draft');
+    app.disk.removePath(getSourcePath('caf\u00e9'));
+    app.disk.createDirectory(getSourcePath('cafe\u0301'));
+    app.disk.failPath(getSourcePath('cafe\u0301'));
+    await app.rescan();
+    expect(app.getCell('cafe\u0301', 'title')).toBe('Draft');
+  });
+
   test('the edit follows neither of two matching rows', async () => {
     const app = await createEditedList(COMPOSED_NAME);
     await replaceFile(app, COMPOSED_NAME, [DECOMPOSED_NAME, REORDERED_NAME]);

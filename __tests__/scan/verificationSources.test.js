@@ -117,3 +117,18 @@ describe('a list of picked files', () => {
     });
   });
 });
+
+test('an abort does not wait for a pending file identity', async () => {
+  const list = await scanWithCopy({ a: 'alpha' });
+  const controller = new AbortController();
+  list.services.fileSystem.getFileIdentity = () => {
+    controller.abort();
+    return new Promise(() => {});
+  };
+  const report = await verifyCopy({
+    ...list,
+    source: COPY_SOURCE,
+    signal: controller.signal,
+  });
+  expect(describeResults(report)).toEqual(['a: unchecked (cancelled)']);
+});

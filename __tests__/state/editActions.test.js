@@ -64,6 +64,19 @@ describe('an edit', () => {
     expect(app.getCatalogue().totalSizeBytes).toBe(totalSizeBytes + 1000);
   });
 
+  test('of a kind updates the counts by kind', () => {
+    setEdit('photo.jpg', 'kind', 'Video');
+    expect(app.getCatalogue().kindCounts).toEqual({ document: 2, video: 1 });
+  });
+
+  test('of the size of a directory leaves the total size of the files', async () => {
+    app.disk.createDirectory(getSourcePath('Sub'));
+    await app.rescan();
+    const { totalSizeBytes } = app.getCatalogue();
+    setEdit('Sub', 'sizeBytes', 1000);
+    expect(app.getCatalogue().totalSizeBytes).toBe(totalSizeBytes);
+  });
+
   test('keeps the identity of the entries and of the edits of other rows', () => {
     setEdit('a.txt', 'title', 'Draft');
     const { entries, edits } = app.getContent();
@@ -131,6 +144,20 @@ describe('removed rows', () => {
     expect([rowCount, removedCount, totalSizeBytes]).toEqual([1, 2, 3]);
     expect(kindCounts).toEqual({ document: 1 });
     expect(coverEntry).toBeNull();
+  });
+
+  test('leave the totals that opening the list computes', async () => {
+    setEdit('a.txt', 'sizeBytes', 10);
+    app.actions.removeEntries(app.id, [
+      'a.txt',
+      'a.txt',
+      'photo.jpg',
+      'unknown',
+    ]);
+    app.actions.removeEntries(app.id, ['photo.jpg']);
+    setEdit('a.txt', 'kind', 'PDF');
+    app.actions.restoreEntries(app.id, ['a.txt', 'b.txt']);
+    expect(app.getCatalogue()).toEqual((await restartApp(app)).getCatalogue());
   });
 
   test('can be restored later, with their edits', async () => {

@@ -1,4 +1,4 @@
-import { getColumn } from './columns';
+import { COLUMNS } from './columns';
 import { findKindByLabel, KIND_LABELS } from './kinds';
 
 /** Returns a reader that combines two cells, or null when either is blank. */
@@ -36,6 +36,26 @@ const DERIVED_VALUE_READERS = {
   ),
 };
 
+function createScannedValueReader({ key, source }) {
+  switch (source) {
+    case 'metadata':
+      return entry => entry.metadata[key] ?? null;
+    case 'entry':
+      return entry => entry[key];
+    default:
+      return DERIVED_VALUE_READERS[key];
+  }
+}
+
+const SCANNED_VALUE_READERS = Object.fromEntries(
+  COLUMNS.map(column => [column.key, createScannedValueReader(column)]),
+);
+
+/** Returns `edits.get(entry.key)`. Hermes hashes the whole key even for an empty Map. */
+export function getEntryEdits(edits, entry) {
+  return edits.size > 0 ? edits.get(entry.key) : undefined;
+}
+
 /**
  * Returns the value that the table, filters, sort and exports use for a cell,
  * or null for a blank. `entryEdits` is `edits.get(entry.key)` and may be undefined.
@@ -44,14 +64,7 @@ export function getCellValue(entry, entryEdits, columnKey) {
   if (entryEdits !== undefined && entryEdits[columnKey] !== undefined) {
     return entryEdits[columnKey];
   }
-  switch (getColumn(columnKey).source) {
-    case 'metadata':
-      return entry.metadata[columnKey] ?? null;
-    case 'entry':
-      return entry[columnKey];
-    default:
-      return DERIVED_VALUE_READERS[columnKey](entry, entryEdits);
-  }
+  return SCANNED_VALUE_READERS[columnKey](entry, entryEdits);
 }
 
 /** Returns the kind that filters and the summary use. An edited Kind that names no kind makes a file 'other'. */

@@ -3,10 +3,16 @@
 // - `sha256`: the list's stored hash or one read for this comparison, or null.
 // - `failure`: the VerificationReason for which there is no hash, or null.
 // - `partner`: the matching file of the other side, or null.
+import {
+  filterInSteps,
+  forEachInSteps,
+  mapInSteps,
+  runStepsInTimeSlices,
+} from '../runtime/steps';
+import { isRegularFile } from './entry';
 import { composeText } from './foldText';
 import { findUnpairedFiles, pairFiles } from './pairFiles';
 import { sortByPath } from './pathOrder';
-import { forEachInSteps, runStepsInTimeSlices } from './steps';
 import { VerificationReason } from './verificationReasons';
 
 const UNIQUE = { isUniqueKeyRequired: true };
@@ -51,14 +57,16 @@ function haveDifferentSizes({ entry: first }, { entry: second }) {
   );
 }
 
-const canHaveContent = ({ entry }) =>
-  !entry.isDirectory && !entry.isSymbolicLink;
+const canHaveContent = file => isRegularFile(file.entry);
 
 /** Returns a test of whether a file's size allows it to equal one of `files`. An unknown size allows any. */
-function createSizeTest(files) {
-  const sizes = new Set(
-    files.filter(canHaveContent).map(file => file.entry.sizeBytes),
-  );
+function* createSizeTest(files) {
+  const sizes = new Set();
+  yield* forEachInSteps(files, file => {
+    if (canHaveContent(file)) {
+      sizes.add(file.entry.sizeBytes);
+    }
+  });
   return file =>
     canHaveContent(file) &&
     sizes.size > 0 &&
@@ -70,8 +78,10 @@ function createSizeTest(files) {
 /** Returns the sequences of files to hash: each pair of equal size, and each unpaired file that may have moved. */
 function* planHashing(listFiles, copyFiles) {
   const unpairedCopyFiles = yield* findUnpairedFiles(copyFiles);
-  const hasListFileSize = createSizeTest(yield* findUnpairedFiles(listFiles));
-  const hasCopyFileSize = createSizeTest(unpairedCopyFiles);
+  const hasListFileSize = yield* createSizeTest(
+    yield* findUnpairedFiles(listFiles),
+  );
+  const hasCopyFileSize = yield* createSizeTest(unpairedCopyFiles);
   const sequences = [];
 
   function addSequence(files) {
@@ -88,8 +98,9 @@ function* planHashing(listFiles, copyFiles) {
       addSequence([file, file.partner]);
     }
   });
-  yield* forEachInSteps(unpairedCopyFiles.filter(hasListFileSize), file =>
-    addSequence([file]),
+  yield* forEachInSteps(
+    yield* filterInSteps(unpairedCopyFiles, hasListFileSize),
+    file => addSequence([file]),
   );
   return sequences;
 }
@@ -133,11 +144,11 @@ function classifyPair(listFile, copyFile) {
 }
 
 /** Returns a function that classifies an unpaired file against the unpaired `otherFiles` of the other side. */
-function createUnpairedClassifier(otherFiles, status, getGapReason) {
-  const candidates = otherFiles.filter(file => !file.isRemoved);
-  const hasCandidateSize = createSizeTest(candidates);
-  const hasUnhashedCandidateSize = createSizeTest(
-    candidates.filter(file => file.sha256 === null),
+function* createUnpairedClassifier(otherFiles, status, getGapReason) {
+  const candidates = yield* filterInSteps(otherFiles, file => !file.isRemoved);
+  const hasCandidateSize = yield* createSizeTest(candidates);
+  const hasUnhashedCandidateSize = yield* createSizeTest(
+    yield* filterInSteps(candidates, file => file.sha256 === null),
   );
   return file => {
     const gapReason = file.entry.isDirectory
@@ -170,12 +181,12 @@ function createResult([status, reason], listFile, copyFile) {
 
 function* createResults(listFiles, copyFiles, options) {
   const unpairedCopyFiles = yield* findUnpairedFiles(copyFiles);
-  const classifyListFile = createUnpairedClassifier(
+  const classifyListFile = yield* createUnpairedClassifier(
     unpairedCopyFiles,
     'missing',
     options.getCopyGapReason,
   );
-  const classifyCopyFile = createUnpairedClassifier(
+  const classifyCopyFile = yield* createUnpairedClassifier(
     yield* findUnpairedFiles(listFiles),
     'new',
     options.getListGapReason,
@@ -183,10 +194,10 @@ function* createResults(listFiles, copyFiles, options) {
   const results = [];
   yield* forEachInSteps(listFiles, file => {
     if (!file.isRemoved) {
-      const verdict = file.partner
+      const classification = file.partner
         ? classifyPair(file, file.partner)
         : classifyListFile(file);
-      results.push(createResult(verdict, file, file.partner));
+      results.push(createResult(classification, file, file.partner));
     }
   });
   yield* forEachInSteps(unpairedCopyFiles, file => {
@@ -195,10 +206,13 @@ function* createResults(listFiles, copyFiles, options) {
     }
   });
   const order = yield* sortByPath({
-    entries: results.map(result => result.entry ?? result.copyEntry),
+    entries: yield* mapInSteps(
+      results,
+      result => result.entry ?? result.copyEntry,
+    ),
     edits: new Map(),
   });
-  return order.map(index => results[index]);
+  return yield* mapInSteps(order, index => results[index]);
 }
 
 /**
@@ -218,25 +232,18 @@ export async function compareEntries({
   getCopyGapReason = () => null,
   getListGapReason = () => null,
 }) {
-  let listFiles;
-  let copyFiles;
-
-  function* prepareHashing() {
-    listFiles = yield* createFiles(entries, removedKeys, false);
-    copyFiles = yield* createFiles(copyEntries, removedKeys, true);
-    yield* pairByPath(listFiles, copyFiles);
-    return yield* planHashing(listFiles, copyFiles);
-  }
-
-  function* finishComparison() {
-    yield* pairByContent(
-      yield* findUnpairedFiles(listFiles),
-      yield* findUnpairedFiles(copyFiles),
-    );
-    const options = { getCopyGapReason, getListGapReason };
-    return yield* createResults(listFiles, copyFiles, options);
-  }
-
-  await hashFiles(await runStepsInTimeSlices(prepareHashing()));
-  return runStepsInTimeSlices(finishComparison());
+  const listFiles = await runStepsInTimeSlices(
+    createFiles(entries, removedKeys, false),
+  );
+  const copyFiles = await runStepsInTimeSlices(
+    createFiles(copyEntries, removedKeys, true),
+  );
+  await runStepsInTimeSlices(pairByPath(listFiles, copyFiles));
+  await hashFiles(
+    await runStepsInTimeSlices(planHashing(listFiles, copyFiles)),
+  );
+  await runStepsInTimeSlices(pairByContent(listFiles, copyFiles));
+  return runStepsInTimeSlices(
+    createResults(listFiles, copyFiles, { getCopyGapReason, getListGapReason }),
+  );
 }

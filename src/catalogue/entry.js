@@ -1,3 +1,4 @@
+import { forEachInSteps } from '../runtime/steps';
 import { getFileKind } from './kinds';
 
 /** Creates the entry for a `fileSystem` stat result. docs/architecture.md describes the fields. */
@@ -36,6 +37,18 @@ export function createUnreadableEntry(entry, errorCode) {
     readStatus: 'unreadable',
     errorCode,
   };
+}
+
+/** Returns a Map from key to entry. */
+export function* indexByKey(entries) {
+  const entriesByKey = new Map();
+  yield* forEachInSteps(entries, entry => entriesByKey.set(entry.key, entry));
+  return entriesByKey;
+}
+
+/** Hermes hashes the whole key even for an empty Set. */
+export function isRemoved({ removedKeys }, entry) {
+  return removedKeys.size > 0 && removedKeys.has(entry.key);
 }
 
 export function isRegularFile(entry) {

@@ -2,7 +2,7 @@ import moment from 'moment';
 import { getCellValue, getEntryKind } from './cellValues';
 import { getIndexesByKey, getRowValues } from './queryCache';
 import { filterBySearchText } from './search';
-import { runSteps } from './steps';
+import { runSteps } from '../runtime/steps';
 
 /**
  * A row is shown when it passes every active field. `modifiedFrom` and

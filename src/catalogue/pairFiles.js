@@ -1,21 +1,9 @@
-import { filterInSteps, forEachInSteps } from './steps';
-
-/** Returns a Map from each non-null `getKey(item)` to its items, in order. */
-export function* groupItems(items, getKey) {
-  const groups = new Map();
-  yield* forEachInSteps(items, item => {
-    const key = getKey(item);
-    if (key !== null) {
-      const group = groups.get(key);
-      if (group === undefined) {
-        groups.set(key, [item]);
-      } else {
-        group.push(item);
-      }
-    }
-  });
-  return groups;
-}
+import {
+  filterInSteps,
+  forEachInSteps,
+  getMapValues,
+  groupInSteps,
+} from '../runtime/steps';
 
 export function findUnpairedFiles(files) {
   return filterInSteps(files, file => file.partner === null);
@@ -32,12 +20,12 @@ export function* pairFiles(
   getKey,
   { isUniqueKeyRequired = false } = {},
 ) {
-  const getUnpairedKey = file => (file.partner === null ? getKey(file) : null);
-  const listGroups = yield* groupItems(listFiles, getUnpairedKey);
-  const copyGroups = yield* groupItems(copyFiles, getUnpairedKey);
-  yield* forEachInSteps(Array.from(listGroups.keys()), key => {
-    const listGroup = listGroups.get(key);
-    const copyGroup = copyGroups.get(key) ?? [];
+  const unpairedListFiles = yield* findUnpairedFiles(listFiles);
+  const unpairedCopyFiles = yield* findUnpairedFiles(copyFiles);
+  const listGroups = yield* groupInSteps(unpairedListFiles, getKey);
+  const copyGroups = yield* groupInSteps(unpairedCopyFiles, getKey);
+  yield* forEachInSteps(getMapValues(listGroups), listGroup => {
+    const copyGroup = copyGroups.get(getKey(listGroup[0])) ?? [];
     if (isUniqueKeyRequired && (listGroup.length > 1 || copyGroup.length > 1)) {
       return;
     }

@@ -26,11 +26,14 @@ function findMonth(name) {
 
 /** Returns `{ day, month }`, or null when both orders give a date and `dateFormat` does not decide. */
 function resolveDayAndMonth(first, separator, second, dateFormat) {
-  // Dates with points start with the day wherever they are written.
   if (dateFormat.startsWith('MM/') && separator !== '.') {
     return { day: second, month: first };
   }
-  if (dateFormat.startsWith('DD') || first > 12 || first === second) {
+  // Dates with points start with the day, but a month-first user may not know that.
+  const isDayFirst =
+    dateFormat.startsWith('DD') ||
+    (separator === '.' && !dateFormat.startsWith('M'));
+  if (isDayFirst || first > 12 || first === second) {
     return { day: first, month: second };
   }
   return second > 12 ? { day: second, month: first } : null;

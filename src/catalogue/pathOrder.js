@@ -1,7 +1,7 @@
-import { getCellValue } from './cellValues';
+import { getCellValue, getEntryEdits } from './cellValues';
 import { sortIndexes } from './mergeSort';
 import { createDirectoryKey, createNaturalKey, getSortKeys } from './sortKeys';
-import { forEachInSteps } from './steps';
+import { forEachInSteps } from '../runtime/steps';
 
 /**
  * Arranges the rows that have a path in a tree of numbered nodes. The first
@@ -37,7 +37,7 @@ function* buildTree(content) {
   }
 
   yield* forEachInSteps(entries, (entry, index) => {
-    const entryEdits = edits.size > 0 ? edits.get(entry.key) : undefined;
+    const entryEdits = getEntryEdits(edits, entry);
     const path = getCellValue(entry, entryEdits, 'relativePath');
     if (path === null) {
       blankIndexes.push(index);

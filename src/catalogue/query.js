@@ -2,7 +2,7 @@ import { filterIndexes } from './filter';
 import { getIndexesByKey } from './queryCache';
 import { getSearchIndex } from './search';
 import { getSortedIndexes } from './sort';
-import { runSteps, runStepsInTimeSlices } from './steps';
+import { runSteps, runStepsInTimeSlices } from '../runtime/steps';
 
 export { EMPTY_FILTER } from './filter';
 export { DEFAULT_SORT } from './sort';

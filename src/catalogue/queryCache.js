@@ -1,6 +1,7 @@
 // Values that a query derives from every row are cached for as long as
-// `content.entries` lives. The generators are steps (see steps.js).
-import { forEachInSteps } from './steps';
+// `content.entries` lives. The generators are steps (see runtime/steps.js).
+import { forEachInSteps, mapInSteps } from '../runtime/steps';
+import { getEntryEdits } from './cellValues';
 
 /** Past this many changed rows, building again is cheaper than updating. */
 const MAX_UPDATED_ROW_COUNT = 20;
@@ -59,19 +60,11 @@ export function* getCachedValue(content, name, { build, update }) {
 /** Returns the cached array of `computeValue(entry, entryEdits)` for each entry. */
 export function getRowValues(content, name, computeValue) {
   const { entries, edits } = content;
-  const hasEdits = edits.size > 0;
-
   const computeEntryValue = entry =>
-    computeValue(entry, hasEdits ? edits.get(entry.key) : undefined);
+    computeValue(entry, getEntryEdits(edits, entry));
 
   return getCachedValue(content, name, {
-    *build() {
-      const values = [];
-      yield* forEachInSteps(entries, (entry, index) => {
-        values[index] = computeEntryValue(entry);
-      });
-      return values;
-    },
+    build: () => mapInSteps(entries, computeEntryValue),
     update(previousValues, changedIndexes) {
       const values = previousValues.slice();
       for (const index of changedIndexes) {

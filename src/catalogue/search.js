@@ -1,7 +1,7 @@
 import { getCellValue } from './cellValues';
 import { foldText } from './foldText';
 import { getRowValues } from './queryCache';
-import { runSteps } from './steps';
+import { runSteps } from '../runtime/steps';
 
 const METADATA_SEARCH_KEYS = ['title', 'authors', 'tags'];
 /** Separates cells and rows. No search term contains it, so no match spans two. */

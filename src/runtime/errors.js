@@ -24,8 +24,12 @@ export function isCancellation(error) {
   return error?.code === ErrorCode.CANCELLED;
 }
 
+export function createCancellationError() {
+  return createError(ErrorCode.CANCELLED, 'signal was aborted');
+}
+
 export function throwIfAborted(signal) {
   if (signal?.aborted) {
-    throw createError(ErrorCode.CANCELLED, 'signal was aborted');
+    throw createCancellationError();
   }
 }

@@ -1,6 +1,6 @@
 import { throwIfAborted } from './errors';
 
-const TIME_SLICE_MS = 24;
+const TIME_SLICE_MS = 20;
 
 /** React Native runs `setImmediate` as a microtask, so only a timer lets input and rendering through. */
 export function yieldToEventLoop() {
@@ -17,17 +17,18 @@ export function yieldToEventLoop() {
  * callers share one yield, or each would start a slice of its own back to back.
  */
 export function createTimeSlicer(signal) {
-  let deadline = Date.now() + TIME_SLICE_MS;
+  let startedAt = Date.now();
   let pendingYield = null;
 
   async function startNextSlice() {
     await yieldToEventLoop();
     pendingYield = null;
-    deadline = Date.now() + TIME_SLICE_MS;
+    startedAt = Date.now();
   }
 
   return {
-    isExpired: () => Date.now() >= deadline,
+    // The difference is negative after the system clock is set back.
+    isExpired: () => Math.abs(Date.now() - startedAt) >= TIME_SLICE_MS,
     async yieldControl() {
       pendingYield ??= startNextSlice();
       await pendingYield;

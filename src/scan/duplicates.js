@@ -1,12 +1,20 @@
-import { isRegularFile } from '../catalogue/entry';
+import { isRegularFile, isRemoved } from '../catalogue/entry';
 import { sortIndexes } from '../catalogue/mergeSort';
-import { groupItems } from '../catalogue/pairFiles';
 import { sortByPath } from '../catalogue/pathOrder';
-import { forEachInSteps, runStepsInTimeSlices } from '../catalogue/steps';
 import { throwIfAborted } from '../runtime/errors';
-import { createProgress } from './progress';
-import { hashFiles } from './verificationHashing';
+import {
+  countInSteps,
+  filterInSteps,
+  forEachInSteps,
+  getMapValues,
+  groupInSteps,
+  mapInSteps,
+  runStepsInTimeSlices,
+} from '../runtime/steps';
+import { hashFiles } from './hashFiles';
+import { runWithProgress } from './progress';
 
+const isUnhashed = file => file.sha256 === null;
 const getWastedBytes = group => group.sizeBytes * (group.entries.length - 1);
 
 function createFile(entry) {
@@ -15,38 +23,47 @@ function createFile(entry) {
   return { entry, isCopy: false, sha256, failure: null };
 }
 
-/** Returns the `files` whose size another file shares, and the number whose size is unknown. */
-function* findCandidates({ entries, removedKeys }) {
-  const entriesBySize = yield* groupItems(entries, entry =>
-    isRegularFile(entry) && entry.sizeBytes !== 0 && !removedKeys.has(entry.key)
-      ? (entry.sizeBytes ?? 'unknown')
-      : null,
+/** Returns the files whose size another file shares, and the number whose size is unknown. */
+function* findCandidates(content) {
+  const entries = yield* filterInSteps(
+    content.entries,
+    entry =>
+      isRegularFile(entry) &&
+      entry.sizeBytes !== 0 &&
+      !isRemoved(content, entry),
   );
-  const unknownSizeCount = entriesBySize.get('unknown')?.length ?? 0;
-  entriesBySize.delete('unknown');
-
-  const files = [];
-  yield* forEachInSteps(Array.from(entriesBySize.values()), group => {
-    if (group.length > 1) {
-      group.forEach(entry => files.push(createFile(entry)));
-    }
-  });
-  return { files, unknownSizeCount };
+  const entriesBySize = yield* groupInSteps(entries, entry => entry.sizeBytes);
+  const candidates = yield* filterInSteps(
+    entries,
+    entry => entriesBySize.get(entry.sizeBytes)?.length > 1,
+  );
+  const files = yield* mapInSteps(candidates, createFile);
+  return {
+    files,
+    sequences: yield* mapInSteps(
+      yield* filterInSteps(files, isUnhashed),
+      file => [file],
+    ),
+    unknownSizeCount: yield* countInSteps(
+      entries,
+      entry => entry.sizeBytes === null,
+    ),
+  };
 }
 
 function* groupDuplicates(files) {
   const order = yield* sortByPath({
-    entries: files.map(file => file.entry),
+    entries: yield* mapInSteps(files, file => file.entry),
     edits: new Map(),
   });
-  const filesByHash = yield* groupItems(
-    order.map(index => files[index]),
+  const filesByHash = yield* groupInSteps(
+    yield* mapInSteps(order, index => files[index]),
     file => file.sha256,
   );
   const groups = [];
-  yield* forEachInSteps(Array.from(filesByHash.values()), equalFiles => {
+  yield* forEachInSteps(getMapValues(filesByHash), equalFiles => {
     if (equalFiles.length > 1) {
-      const [{ sha256, entry }] = equalFiles;
+      const { sha256, entry } = equalFiles[0];
       const entries = equalFiles.map(file => file.entry);
       groups.push({ sha256, sizeBytes: entry.sizeBytes, entries });
     }
@@ -66,21 +83,15 @@ function* groupDuplicates(files) {
  * - `wastedBytes`: the size of all but one file of each group.
  * - `uncheckedCount`: the files that might be duplicates but could not be hashed.
  */
-export async function findDuplicates({
-  content,
-  onProgress = () => {},
-  ...options
-}) {
+export async function findDuplicates({ content, onProgress, ...options }) {
   const { signal } = options;
-  const { files, unknownSizeCount } = await runStepsInTimeSlices(
+  const { files, sequences, unknownSizeCount } = await runStepsInTimeSlices(
     findCandidates(content),
     signal,
   );
-  const progress = createProgress(onProgress);
-  const sequences = files
-    .filter(file => file.sha256 === null)
-    .map(file => [file]);
-  await hashFiles(sequences, { ...options, progress }).finally(progress.stop);
+  await runWithProgress(onProgress, progress =>
+    hashFiles(sequences, { ...options, progress }),
+  );
   throwIfAborted(signal);
 
   const groups = await runStepsInTimeSlices(groupDuplicates(files), signal);
@@ -90,7 +101,6 @@ export async function findDuplicates({
       (total, group) => total + getWastedBytes(group),
       0,
     ),
-    uncheckedCount:
-      unknownSizeCount + files.filter(file => file.sha256 === null).length,
+    uncheckedCount: unknownSizeCount + files.filter(isUnhashed).length,
   };
 }

@@ -1,8 +1,16 @@
-import { createEntry, createUnreadableEntry } from '../catalogue/entry';
+import {
+  createEntry,
+  createUnreadableEntry,
+  indexByKey,
+} from '../catalogue/entry';
 import { throwIfAborted } from '../runtime/errors';
+import { raceWithAbort } from '../runtime/raceWithAbort';
+import {
+  forEachInSteps,
+  groupInSteps,
+  runStepsInTimeSlices,
+} from '../runtime/steps';
 import { createTimeSlicer } from '../runtime/timeSlicer';
-import { raceWithAbort } from './cancellation';
-import { forEachInTimeSlices } from './iteration';
 import {
   FILE_SYSTEM_CONCURRENCY,
   getErrorCode,
@@ -23,42 +31,23 @@ export function matchesKindFilter(entry, kindFilter) {
   return kindFilter === 'all' || entry.kind === kindFilter;
 }
 
-/** Returns '' for a child of the source directory. */
-export function getParentPath(relativePath) {
-  return relativePath.slice(0, Math.max(relativePath.lastIndexOf('/'), 0));
-}
-
-/** Returns whether any ancestor of `relativePath` is in the Set `directoryPaths`. */
-export function isInsideAny(relativePath, directoryPaths) {
-  let path = relativePath;
-  while (path !== '' && directoryPaths.size > 0) {
-    path = getParentPath(path);
-    if (directoryPaths.has(path)) {
-      return true;
-    }
-  }
-  return false;
-}
-
 function compareNames(first, second) {
   return Number(first.name > second.name) - Number(first.name < second.name);
 }
 
 /** Cloud providers allow equal names in one directory. Such entries add their URI to the key. */
-async function makeKeysUnique(entries) {
-  const firstEntriesByPath = new Map();
-  const appendUri = entry => {
-    entry.key = entry.relativePath + KEY_SEPARATOR + entry.uri;
-  };
-  await forEachInTimeSlices(entries, entry => {
-    const firstEntry = firstEntriesByPath.get(entry.relativePath);
-    if (firstEntry === undefined) {
-      firstEntriesByPath.set(entry.relativePath, entry);
-    } else {
-      appendUri(firstEntry);
-      appendUri(entry);
+function* indexByUniqueKey(entries) {
+  const entriesByKey = yield* indexByKey(entries);
+  if (entriesByKey.size === entries.length) {
+    return entriesByKey;
+  }
+  const groups = yield* groupInSteps(entries, entry => entry.relativePath);
+  yield* forEachInSteps(entries, entry => {
+    if (groups.get(entry.relativePath).length > 1) {
+      entry.key = entry.relativePath + KEY_SEPARATOR + entry.uri;
     }
   });
+  return yield* indexByKey(entries);
 }
 
 /**
@@ -66,6 +55,7 @@ async function makeKeysUnique(entries) {
  * `uri` itself cannot be listed. Resolves to:
  * - `entries`: in no particular order. A subdirectory that cannot be listed is an
  *   unreadable entry under any `kindFilter`, so that the gap is visible.
+ * - `entriesByKey`: a Map of the same entries.
  * - `failedPaths`: the relative paths of those subdirectories.
  * - `stopReason`: null, 'cancelled', 'limit' or 'sourceLost'.
  * - `unfinishedPaths`: the directories that the stop left incomplete; '' is `uri`.
@@ -161,9 +151,9 @@ export async function listEntries({
   }
 
   const stopReason = await traverse().catch(getStopReason);
-  await makeKeysUnique(entries);
+  const entriesByKey = await runStepsInTimeSlices(indexByUniqueKey(entries));
   const unfinishedPaths = [...unfinishedDirectories].map(
     directory => directory.relativePath,
   );
-  return { entries, failedPaths, unfinishedPaths, stopReason };
+  return { entries, entriesByKey, failedPaths, unfinishedPaths, stopReason };
 }

@@ -1,6 +1,6 @@
 import { createEntry, createUnreadableEntry } from '../catalogue/entry';
 import { forEachConcurrently } from '../runtime/concurrency';
-import { raceWithAbort } from './cancellation';
+import { raceWithAbort } from '../runtime/raceWithAbort';
 import {
   FILE_SYSTEM_CONCURRENCY,
   getErrorCode,

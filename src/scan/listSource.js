@@ -1,27 +1,29 @@
 // Lists a source of either type and relates the result to the previous content.
 //
-// Both functions resolve to a listing:
-// - `entries`: what the source holds now.
+// The result is a listing:
+// - `entries`, `entriesByKey`: what the source holds now.
 // - `missingEntries`: previous entries that the listing proves to be gone.
 // - `renamedKeys`: a Map from a previous key to the key of the same file now.
 // - `stopReason`, `unfinishedPaths`: as in `listEntries`.
 // - `isInaccessible`: nothing in the source could be reached.
 // - `probeUris`: if all of these fail later, the source is lost.
+import { indexByKey } from '../catalogue/entry';
+import { isInsideAny } from '../catalogue/paths';
 import { ErrorCode, isCancellation } from '../runtime/errors';
-import { raceWithAbort } from './cancellation';
-import { forEachInTimeSlices, indexByKey } from './iteration';
+import { raceWithAbort } from '../runtime/raceWithAbort';
 import {
-  getKeyPath,
-  isInsideAny,
-  listEntries,
-  matchesKindFilter,
-} from './listEntries';
+  filterInSteps,
+  forEachInSteps,
+  runStepsInTimeSlices,
+} from '../runtime/steps';
+import { getKeyPath, listEntries, matchesKindFilter } from './listEntries';
 import { listPickedFiles } from './listPickedFiles';
-import { matchKeys } from './matchKeys';
+import { matchAmbiguousPicks, matchKeys } from './matchKeys';
 
-function createEmptyListing(fields) {
+function createListing(fields) {
   return {
     entries: [],
+    entriesByKey: new Map(),
     missingEntries: [],
     renamedKeys: new Map(),
     stopReason: null,
@@ -39,8 +41,48 @@ function getDetachedKeys(previous, listedByKey) {
   ].filter(key => !previous.entriesByKey.has(key) && !listedByKey.has(key));
 }
 
+function* relateDirectoryListing({ source, previous }, listing) {
+  const listedByKey = listing.entriesByKey;
+  const unlistedPaths = new Set([
+    ...listing.failedPaths,
+    ...listing.unfinishedPaths,
+  ]);
+  const absentEntries = [];
+  const formerFiles = getDetachedKeys(previous, listedByKey).map(key => ({
+    key,
+    uri: null,
+    relativePath: getKeyPath(key),
+    sizeBytes: null,
+  }));
+  yield* forEachInSteps(previous.entries, entry => {
+    const { key, uri, relativePath } = entry;
+    if (!listedByKey.has(key) && !isInsideAny(relativePath, unlistedPaths)) {
+      absentEntries.push(entry);
+      formerFiles.push({ key, uri, relativePath, sizeBytes: null });
+    }
+  });
+  const renamedKeys = yield* matchKeys(
+    formerFiles,
+    listing.entries,
+    key => !previous.entriesByKey.has(key),
+  );
+
+  return createListing({
+    entries: listing.entries,
+    entriesByKey: listedByKey,
+    missingEntries: yield* filterInSteps(
+      absentEntries,
+      entry => !renamedKeys.has(entry.key),
+    ),
+    renamedKeys,
+    stopReason: listing.stopReason,
+    unfinishedPaths: listing.unfinishedPaths,
+    probeUris: [source.uri],
+  });
+}
+
 async function listDirectorySource(options) {
-  const { services, source, previous, signal } = options;
+  const { services, source, signal } = options;
   let listing;
   try {
     await raceWithAbort(
@@ -53,46 +95,13 @@ async function listDirectorySource(options) {
       uri: source.uri,
     });
   } catch (error) {
-    return createEmptyListing(
+    return createListing(
       isCancellation(error)
         ? { stopReason: 'cancelled' }
         : { isInaccessible: true },
     );
   }
-
-  const listedByKey = await indexByKey(listing.entries);
-  const unlistedPaths = new Set([
-    ...listing.failedPaths,
-    ...listing.unfinishedPaths,
-  ]);
-  const absentEntries = [];
-  const formerFiles = getDetachedKeys(previous, listedByKey).map(key => ({
-    key,
-    uri: null,
-    relativePath: getKeyPath(key),
-    sizeBytes: null,
-  }));
-  await forEachInTimeSlices(previous.entries, entry => {
-    const { key, uri, relativePath } = entry;
-    if (!listedByKey.has(key) && !isInsideAny(relativePath, unlistedPaths)) {
-      absentEntries.push(entry);
-      formerFiles.push({ key, uri, relativePath, sizeBytes: null });
-    }
-  });
-  const renamedKeys = await matchKeys(
-    formerFiles,
-    listing.entries,
-    key => !previous.entriesByKey.has(key),
-  );
-
-  return createEmptyListing({
-    entries: listing.entries,
-    missingEntries: absentEntries.filter(entry => !renamedKeys.has(entry.key)),
-    renamedKeys,
-    stopReason: listing.stopReason,
-    unfinishedPaths: listing.unfinishedPaths,
-    probeUris: [source.uri],
-  });
+  return runStepsInTimeSlices(relateDirectoryListing(options, listing));
 }
 
 /** Returns the previous files that a newly picked file may stand for. */
@@ -116,23 +125,25 @@ function getFormerPicks({ source, previous, supersededUris }, listedByKey) {
   );
 }
 
-async function listPickedSource(options) {
+function* relatePickedListing(options, { entries: pickedEntries, stopReason }) {
   const { source, previous, kindFilter, mode } = options;
-  const { entries: pickedEntries, stopReason } = await listPickedFiles({
-    ...options,
-    files: source.files,
-  });
-  const pickedByKey = await indexByKey(pickedEntries);
+  const pickedByKey = yield* indexByKey(pickedEntries);
   const reachableEntries = pickedEntries.filter(
     entry => entry.errorCode === null,
   );
 
   const formerFiles = getFormerPicks(options, pickedByKey);
   const formerKeys = new Set(formerFiles.map(former => former.key));
-  const renamedKeys = await matchKeys(
+  const candidates = reachableEntries.filter(
+    entry => !formerKeys.has(entry.key),
+  );
+  const isNewKey = key => !previous.entriesByKey.has(key);
+  const renamedKeys = yield* matchKeys(formerFiles, candidates, isNewKey);
+  yield* matchAmbiguousPicks(
     formerFiles,
-    reachableEntries.filter(entry => !formerKeys.has(entry.key)),
-    key => !previous.entriesByKey.has(key),
+    candidates.filter(entry => isNewKey(entry.key)),
+    key => previous.edits.has(key) || previous.removedKeys.has(key),
+    renamedKeys,
   );
 
   // An unreachable file gets no new row if its row was dropped, or if a row of
@@ -147,7 +158,7 @@ async function listPickedSource(options) {
   );
   const entries = [];
   const missingEntries = [];
-  await forEachInTimeSlices(pickedEntries, entry => {
+  yield* forEachInSteps(pickedEntries, entry => {
     if (renamedKeys.has(entry.key)) {
       return;
     }
@@ -162,6 +173,14 @@ async function listPickedSource(options) {
       }
       return;
     }
+    // Adding files leaves the finished rows of earlier picks as they are.
+    if (
+      mode === 'add' &&
+      !isReachable &&
+      previousEntry.readStatus !== 'pending'
+    ) {
+      return;
+    }
     const isMissing = isReachable
       ? !matchesKindFilter(entry, kindFilter)
       : entry.errorCode === ErrorCode.NOT_FOUND && mode !== 'add';
@@ -172,8 +191,9 @@ async function listPickedSource(options) {
     }
   });
 
-  return createEmptyListing({
+  return createListing({
     entries,
+    entriesByKey: yield* indexByKey(entries),
     missingEntries,
     renamedKeys,
     stopReason,
@@ -186,6 +206,14 @@ async function listPickedSource(options) {
       ...reachableEntries.slice(-1),
     ].map(entry => entry.uri),
   });
+}
+
+async function listPickedSource(options) {
+  const listing = await listPickedFiles({
+    ...options,
+    files: options.source.files,
+  });
+  return runStepsInTimeSlices(relatePickedListing(options, listing));
 }
 
 export function listSource(options) {

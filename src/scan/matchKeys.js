@@ -1,5 +1,6 @@
 import { composeText } from '../catalogue/foldText';
-import { forEachInTimeSlices } from './iteration';
+import { pairFiles } from '../catalogue/pairFiles';
+import { forEachInSteps, groupInSteps } from '../runtime/steps';
 
 function findOnlyMatch(former, candidates) {
   const sameFile = candidates.find(candidate => candidate.uri === former.uri);
@@ -17,35 +18,27 @@ function findOnlyMatch(former, candidates) {
  * Finds the files that came back under another key. A former file is
  * `{ key, uri, relativePath, sizeBytes }`, where a null `sizeBytes` matches any
  * size. It is paired with an entry of equal path in NFC, if `isNewKey` accepts
- * that entry and neither side has a second match. Resolves to a Map from former
+ * that entry and neither side has a second match. Returns a Map from former
  * key to current key.
  */
-export async function matchKeys(formerFiles, entries, isNewKey) {
+export function* matchKeys(formerFiles, entries, isNewKey) {
   const renamedKeys = new Map();
   if (formerFiles.length === 0) {
     return renamedKeys;
   }
 
-  const entriesByPath = new Map();
-  await forEachInTimeSlices(entries, entry => {
-    const path = composeText(entry.relativePath);
-    if (!entriesByPath.has(path)) {
-      entriesByPath.set(path, []);
-    }
-    entriesByPath.get(path).push(entry);
+  const getPath = file => composeText(file.relativePath);
+  const entriesByPath = yield* groupInSteps(entries, getPath);
+  const formerFilesByEntry = yield* groupInSteps(formerFiles, former => {
+    const entry = findOnlyMatch(
+      former,
+      entriesByPath.get(getPath(former)) ?? [],
+    );
+    return entry !== undefined && isNewKey(entry.key) ? entry : null;
   });
 
-  const formerFilesByEntry = new Map();
-  await forEachInTimeSlices(formerFiles, former => {
-    const candidates = entriesByPath.get(composeText(former.relativePath));
-    const entry = candidates && findOnlyMatch(former, candidates);
-    if (entry !== undefined && isNewKey(entry.key)) {
-      const rivals = formerFilesByEntry.get(entry) ?? [];
-      formerFilesByEntry.set(entry, [...rivals, former]);
-    }
-  });
-
-  await forEachInTimeSlices([...formerFilesByEntry], ([entry, matches]) => {
+  yield* forEachInSteps([...formerFilesByEntry.keys()], entry => {
+    const matches = formerFilesByEntry.get(entry);
     const former =
       matches.length === 1
         ? matches[0]
@@ -55,4 +48,48 @@ export async function matchKeys(formerFiles, entries, isNewKey) {
     }
   });
   return renamedKeys;
+}
+
+/**
+ * Adds to `renamedKeys` the picked files that `matchKeys` could not tell apart,
+ * because several share a name and a size. The modification time decides first.
+ * The rest pair in order, unless `hasAnnotation(key)`: an edit or a removal must
+ * not move to a file that may be another one.
+ */
+export function* matchAmbiguousPicks(
+  formerFiles,
+  newEntries,
+  hasAnnotation,
+  renamedKeys,
+) {
+  const matchedKeys = new Set(renamedKeys.values());
+  const createPairable = file => ({ file, partner: null });
+  const formerSide = formerFiles
+    .filter(({ key, sizeBytes }) => sizeBytes !== null && !renamedKeys.has(key))
+    .map(createPairable);
+  const newSide = newEntries
+    .filter(({ key }) => !matchedKeys.has(key))
+    .map(createPairable);
+  const getSizeAndName = ({ file }) =>
+    `${file.sizeBytes}/${composeText(file.relativePath)}`;
+
+  yield* pairFiles(
+    formerSide,
+    newSide,
+    item =>
+      item.file.modifiedAt
+        ? `${item.file.modifiedAt}/${getSizeAndName(item)}`
+        : null,
+    { isUniqueKeyRequired: true },
+  );
+  yield* pairFiles(
+    formerSide.filter(({ file }) => !hasAnnotation(file.key)),
+    newSide,
+    getSizeAndName,
+  );
+  for (const { file, partner } of formerSide) {
+    if (partner !== null) {
+      renamedKeys.set(file.key, partner.file.key);
+    }
+  }
 }

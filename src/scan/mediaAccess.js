@@ -14,7 +14,7 @@ export function isRedactable(entry) {
 export async function checkMediaRedaction({
   photoPermission,
   entries,
-  confirmMediaAccess,
+  confirmMediaAccess = async () => false,
 }) {
   if (!photoPermission.isRequiredForMediaFiles || !entries.some(isRedactable)) {
     return false;

@@ -1,5 +1,5 @@
 import { isRegularFile } from '../catalogue/entry';
-import { forEachInTimeSlices, indexByKey } from './iteration';
+import { filterInSteps, forEachInSteps } from '../runtime/steps';
 
 function hasChanged(previousEntry, listedEntry) {
   return (
@@ -40,32 +40,56 @@ function reuseEntry(previousEntry, listedEntry, shouldCheckHashes) {
   };
 }
 
+/** `mergedCount` of the listed entries have a previous entry. The two common cases need no lookups. */
+function* findNewEntries(previous, { entries, renamedKeys }, mergedCount) {
+  if (mergedCount === 0) {
+    return entries;
+  }
+  if (mergedCount === entries.length) {
+    return [];
+  }
+  const renamedEntryKeys = new Set();
+  renamedKeys.forEach((newKey, oldKey) => {
+    if (previous.entriesByKey.has(oldKey)) {
+      renamedEntryKeys.add(newKey);
+    }
+  });
+  return yield* filterInSteps(
+    entries,
+    ({ key }) => !previous.entriesByKey.has(key) && !renamedEntryKeys.has(key),
+  );
+}
+
 /**
  * Applies `listing` (see listSource.js) to the previous entries, which keep their
- * order. Missing entries stay, since only a completed scan drops them. Resolves to:
+ * order. Missing entries stay, since only a completed scan drops them. Returns:
  * - `entries`, with at most `capacity` new ones appended.
  * - `reachableIndexes`: the indexes of the files that can be opened.
  * - `addedEntries`, `changedEntries`, and `excessEntries`, which did not fit.
  */
-export async function mergeEntries({
-  previousEntries,
+export function* mergeEntries({
+  previous,
   listing,
   capacity,
   shouldCheckHashes,
 }) {
-  const unmergedByKey = await indexByKey(listing.entries);
+  const { renamedKeys } = listing;
   const entries = [];
   const reachableIndexes = [];
   const addedEntries = [];
   const changedEntries = [];
   const excessEntries = [];
+  let mergedCount = 0;
 
   function mergeEntry(previousEntry, listedEntry) {
     if (previousEntry.readStatus === 'unreadable') {
       return listedEntry;
     }
     if (listedEntry.errorCode !== null) {
-      return { ...previousEntry, errorCode: listedEntry.errorCode };
+      const { key, uri, name, relativePath, errorCode } = listedEntry;
+      return key === previousEntry.key
+        ? { ...previousEntry, errorCode }
+        : { ...previousEntry, key, uri, name, relativePath, errorCode };
     }
     if (!hasChanged(previousEntry, listedEntry)) {
       return reuseEntry(previousEntry, listedEntry, shouldCheckHashes);
@@ -84,18 +108,21 @@ export async function mergeEntries({
     entries.push(entry);
   }
 
-  await forEachInTimeSlices(previousEntries, previousEntry => {
-    const key = listing.renamedKeys.get(previousEntry.key) ?? previousEntry.key;
-    const listedEntry = unmergedByKey.get(key);
+  yield* forEachInSteps(previous.entries, previousEntry => {
+    const { key } = previousEntry;
+    const currentKey =
+      renamedKeys.size > 0 ? (renamedKeys.get(key) ?? key) : key;
+    const listedEntry = listing.entriesByKey.get(currentKey);
     if (listedEntry === undefined) {
       entries.push(previousEntry);
     } else {
-      unmergedByKey.delete(key);
+      mergedCount += 1;
       appendListedEntry(mergeEntry(previousEntry, listedEntry));
     }
   });
 
-  await forEachInTimeSlices([...unmergedByKey.values()], entry => {
+  const newEntries = yield* findNewEntries(previous, listing, mergedCount);
+  yield* forEachInSteps(newEntries, entry => {
     if (addedEntries.length < capacity) {
       addedEntries.push(entry);
       appendListedEntry(entry);

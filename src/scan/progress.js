@@ -1,10 +1,6 @@
-const REPORT_INTERVAL_MS = 100;
+import { throttleProgress } from '../runtime/throttle';
 
-/**
- * Holds the progress of one scan in `values`. `update` reports it at most once
- * per interval, and `startPhase` reports at once. Nothing is reported after `stop`.
- */
-export function createProgress(onProgress) {
+function createProgress(reportProgress) {
   const values = {
     phase: 'listing',
     foundCount: 0,
@@ -16,31 +12,41 @@ export function createProgress(onProgress) {
     totalBytes: 0,
     currentPath: '',
   };
-  let reportedAt = 0;
-  let isStopped = false;
-
-  function report() {
-    reportedAt = Date.now();
-    if (!isStopped) {
-      onProgress({ ...values });
-    }
-  }
-
   return {
     values,
     startPhase(phase, changes) {
       const counters = { completedCount: 0, completedBytes: 0 };
       Object.assign(values, { phase, currentPath: '' }, counters, changes);
-      report();
+      reportProgress(values, true);
     },
     update(changes) {
       Object.assign(values, changes);
-      if (Date.now() - reportedAt >= REPORT_INTERVAL_MS) {
-        report();
-      }
+      reportProgress(values);
     },
-    stop() {
-      isStopped = true;
+    startFile(entry) {
+      values.currentPath = entry.relativePath;
+      reportProgress(values);
+    },
+    completeFile(entry) {
+      values.completedCount += 1;
+      values.completedBytes += entry.sizeBytes ?? 0;
+      reportProgress(values);
     },
   };
+}
+
+/**
+ * Resolves to the result of `operation(progress)`. `onProgress` is optional, and
+ * is not called once the operation has settled, although an abort leaves file
+ * system calls pending.
+ */
+export async function runWithProgress(onProgress, operation) {
+  let listener = onProgress;
+  try {
+    return await operation(
+      createProgress(throttleProgress(values => listener?.(values))),
+    );
+  } finally {
+    listener = undefined;
+  }
 }

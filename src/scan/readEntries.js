@@ -3,15 +3,15 @@ import { createUnreadableEntry } from '../catalogue/entry';
 import { readMetadata } from '../metadata/readMetadata';
 import { forEachConcurrently } from '../runtime/concurrency';
 import { throwIfAborted } from '../runtime/errors';
-import { filterInTimeSlices } from './iteration';
+import { filterInSteps, runStepsInTimeSlices } from '../runtime/steps';
 import { checkMediaRedaction, isRedactable } from './mediaAccess';
 import {
   FILE_SYSTEM_CONCURRENCY,
   getErrorCode,
+  HASH_CONCURRENCY,
   throwIfScanMustStop,
 } from './sourceAccess';
 
-const HASH_CONCURRENCY = 4;
 const HASH_ALGORITHMS = ['md5', 'sha256'];
 
 function applyMetadata(entry, metadata, isLocationRedacted) {
@@ -67,7 +67,10 @@ export async function readEntries({
     entry.errorCode === null &&
     (entry.sha256 === null || entry.isHashCheckPending);
   const selectIndexes = predicate =>
-    filterInTimeSlices(reachableIndexes, index => predicate(entries[index]));
+    runStepsInTimeSlices(
+      filterInSteps(reachableIndexes, index => predicate(entries[index])),
+      signal,
+    );
 
   const redactableIndexes = await selectIndexes(
     entry =>
@@ -115,13 +118,10 @@ export async function readEntries({
       ),
     });
     await forEachConcurrently(indexes, { concurrency, signal }, async index => {
-      const { relativePath, sizeBytes } = entries[index];
-      progress.update({ currentPath: relativePath });
+      const entry = entries[index];
+      progress.startFile(entry);
       await processIndex(index);
-      progress.update({
-        completedCount: progress.values.completedCount + 1,
-        completedBytes: progress.values.completedBytes + (sizeBytes ?? 0),
-      });
+      progress.completeFile(entry);
     });
   }
 

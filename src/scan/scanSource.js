@@ -1,9 +1,15 @@
-import { raceWithAbort } from './cancellation';
-import { filterInTimeSlices } from './iteration';
-import { ENTRY_LIMIT, getParentPath } from './listEntries';
+import { isRemoved } from '../catalogue/entry';
+import { getParentPath } from '../catalogue/paths';
+import { raceWithAbort } from '../runtime/raceWithAbort';
+import {
+  countInSteps,
+  filterInSteps,
+  runStepsInTimeSlices,
+} from '../runtime/steps';
+import { ENTRY_LIMIT } from './listEntries';
 import { listSource } from './listSource';
 import { mergeEntries } from './mergeEntries';
-import { createProgress } from './progress';
+import { runWithProgress } from './progress';
 import { readEntries } from './readEntries';
 import { getStopReason } from './sourceAccess';
 
@@ -20,9 +26,7 @@ const DEFAULT_OPTIONS = {
     removedKeys: new Set(),
   },
   supersededUris: new Set(),
-  onProgress: () => {},
   confirmDrop: async () => false,
-  confirmMediaAccess: async () => false,
   onListed: async () => {},
   onEntryChanged: () => {},
   needsThumbnail: () => false,
@@ -30,14 +34,23 @@ const DEFAULT_OPTIONS = {
 
 const hasWarning = entry => entry.errorCode !== null;
 
-async function countMatches(items, predicate) {
-  return (await filterInTimeSlices(items, predicate)).length;
+function countMatches(items, predicate) {
+  return runStepsInTimeSlices(countInSteps(items, predicate));
+}
+
+async function omitEntries(entries, omittedEntries) {
+  const omittedSet = new Set(omittedEntries);
+  return omittedSet.size === 0
+    ? entries
+    : runStepsInTimeSlices(
+        filterInSteps(entries, entry => !omittedSet.has(entry)),
+      );
 }
 
 /** Removed rows are never counted, nor is the row that only marks a failed directory in a filtered list. */
 function createCountPredicate({ previous, kindFilter }) {
   return entry =>
-    !previous.removedKeys.has(entry.key) &&
+    !isRemoved(previous, entry) &&
     !(entry.isDirectory && hasWarning(entry) && kindFilter !== 'all');
 }
 
@@ -105,17 +118,19 @@ async function runScan(options, progress) {
   }
 
   const missingEntries = isDropApproved ? listing.missingEntries : [];
-  const merged = await mergeEntries({
-    previousEntries: previous.entries,
-    listing,
-    capacity:
-      options.entryLimit - previous.entries.length + missingEntries.length,
-    shouldCheckHashes:
-      options.includeHashes && (mode === 'rescan' || mode === 'reconnect'),
-  });
+  const merged = await runStepsInTimeSlices(
+    mergeEntries({
+      previous,
+      listing,
+      capacity:
+        options.entryLimit - previous.entries.length + missingEntries.length,
+      shouldCheckHashes:
+        options.includeHashes && (mode === 'rescan' || mode === 'reconnect'),
+    }),
+  );
   const { entries, reachableIndexes, excessEntries } = merged;
   await options.onListed({
-    entries: [...entries],
+    entries: entries.slice(),
     renamedKeys: listing.renamedKeys,
   });
 
@@ -143,7 +158,6 @@ async function runScan(options, progress) {
   progress.startPhase('saving', { totalCount: 0, totalBytes: 0 });
 
   const droppedEntries = stopReason === null ? missingEntries : [];
-  const droppedSet = new Set(droppedEntries);
   const isOverLimit =
     listing.stopReason === 'limit' || excessEntries.length > 0;
   const partialReason = stopReason ?? (isOverLimit ? 'limit' : null);
@@ -154,7 +168,7 @@ async function runScan(options, progress) {
   const isCounted = createCountPredicate(options);
   return createResult({
     ...getOutcome(listing.isInaccessible, partialReason),
-    entries: await filterInTimeSlices(entries, entry => !droppedSet.has(entry)),
+    entries: await omitEntries(entries, droppedEntries),
     isDropDeclined,
     addedCount: await countMatches(merged.addedEntries, isCounted),
     changedCount: await countMatches(merged.changedEntries, isCounted),
@@ -188,10 +202,7 @@ export async function scanSource(scanOptions) {
   for (const [name, defaultValue] of Object.entries(DEFAULT_OPTIONS)) {
     options[name] ??= defaultValue;
   }
-  const progress = createProgress(options.onProgress);
-  try {
-    return await runScan(options, progress);
-  } finally {
-    progress.stop();
-  }
+  return runWithProgress(options.onProgress, progress =>
+    runScan(options, progress),
+  );
 }

@@ -1,8 +1,9 @@
 import { forEachConcurrently } from '../runtime/concurrency';
-import { ErrorCode, isCancellation } from '../runtime/errors';
+import { createError, ErrorCode, isCancellation } from '../runtime/errors';
 
 /** Pending calls to the file system, whose latency on a phone exceeds the parsing time. */
 export const FILE_SYSTEM_CONCURRENCY = 8;
+export const HASH_CONCURRENCY = 4;
 
 const SOURCE_LOST = 'sourceLost';
 
@@ -32,10 +33,11 @@ export async function throwIfScanMustStop(fileSystem, probeUris, error) {
     probeUris.map(uri => fileSystem.statFile(uri)),
   );
   if (probes.every(probe => probe.status === 'rejected')) {
-    throw Object.assign(new Error(`probeUris are unreachable: ${probeUris}`), {
-      code: SOURCE_LOST,
-      cause: error,
-    });
+    throw createError(
+      SOURCE_LOST,
+      `probeUris are unreachable: ${probeUris}`,
+      error,
+    );
   }
 }
 

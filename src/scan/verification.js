@@ -1,18 +1,24 @@
 import { compareEntries } from '../catalogue/compareEntries';
+import { isRemoved } from '../catalogue/entry';
 import { composeText } from '../catalogue/foldText';
-import { filterInSteps, runStepsInTimeSlices } from '../catalogue/steps';
+import { isInsideAny } from '../catalogue/paths';
 import {
   VERIFICATION_STATUSES,
   VerificationReason,
 } from '../catalogue/verificationReasons';
 import { forEachConcurrently } from '../runtime/concurrency';
-import { ErrorCode } from '../runtime/errors';
-import { isInsideAny, listEntries } from './listEntries';
+import { ErrorCode, isCancellation } from '../runtime/errors';
+import { raceWithAbort } from '../runtime/raceWithAbort';
+import {
+  countInSteps,
+  filterInSteps,
+  forEachInSteps,
+  runStepsInTimeSlices,
+} from '../runtime/steps';
+import { hashFiles } from './hashFiles';
+import { listEntries } from './listEntries';
 import { listPickedFiles } from './listPickedFiles';
-import { createProgress } from './progress';
-import { hashFiles } from './verificationHashing';
-
-export { VERIFICATION_STATUSES, VerificationReason };
+import { runWithProgress } from './progress';
 
 const REASONS_BY_STOP_REASON = {
   cancelled: VerificationReason.CANCELLED,
@@ -58,44 +64,59 @@ async function listCopy({
 }
 
 /** On a phone one file has a different URI under each pick, but a single identity. */
-async function forEachFileIdentity(fileSystem, entries, visitIdentity) {
-  const fileEntries = await runStepsInTimeSlices(
-    filterInSteps(entries, entry => !entry.isDirectory),
-  );
-  await forEachConcurrently(
-    fileEntries,
-    { concurrency: 1 },
-    async ({ uri }) => {
-      // A file whose access has lapsed has no identity, and cannot be hashed either.
-      const identity = await fileSystem.getFileIdentity?.(uri).catch(() => uri);
-      visitIdentity(identity ?? uri);
+function forEachFileIdentity({ services, signal }, entries, visitIdentity) {
+  const { fileSystem } = services;
+  return forEachConcurrently(
+    entries,
+    { concurrency: 1, signal },
+    async ({ uri, isDirectory }) => {
+      if (!isDirectory) {
+        // A file whose access has lapsed has no identity, and cannot be hashed either.
+        const identity = await fileSystem
+          .getFileIdentity?.(uri)
+          .catch(() => uri);
+        visitIdentity(identity ?? uri);
+      }
     },
   );
 }
 
-async function isOwnSourceOf(options, copyEntries) {
-  const { services, catalogue, content, source } = options;
+async function hasSharedFile(options, copyEntries) {
+  const listIdentities = new Set();
+  let isShared = false;
+  await forEachFileIdentity(options, options.content.entries, identity =>
+    listIdentities.add(identity),
+  );
+  await forEachFileIdentity(options, copyEntries, identity => {
+    isShared ||= listIdentities.has(identity);
+  });
+  return isShared;
+}
+
+async function checkOwnSource(options, copyEntries) {
+  const { catalogue, source, signal } = options;
   if (source === null || source.uri === catalogue.sourceUri) {
     return true;
   }
-  const { fileSystem } = services;
-  const listIdentities = new Set();
-  let hasSharedFile = false;
-  await forEachFileIdentity(fileSystem, content.entries, identity =>
-    listIdentities.add(identity),
-  );
-  await forEachFileIdentity(fileSystem, copyEntries, identity => {
-    hasSharedFile ||= listIdentities.has(identity);
-  });
-  return hasSharedFile;
+  try {
+    return await raceWithAbort(hasSharedFile(options, copyEntries), signal);
+  } catch (error) {
+    if (!isCancellation(error)) {
+      throw error;
+    }
+    // Nothing is hashed after an abort, so no file is compared with itself.
+    return false;
+  }
 }
 
 /** Returns a function that gives `reason` for an entry below a directory that `entries` could not list, and otherwise `fallbackReason`. */
-function createGapFinder(entries, reason, fallbackReason) {
+function* createGapFinder(entries, reason, fallbackReason) {
+  const unlistedDirectories = yield* filterInSteps(
+    entries,
+    entry => entry.isDirectory && entry.errorCode !== null,
+  );
   const unlistedPaths = new Set(
-    entries
-      .filter(entry => entry.isDirectory && entry.errorCode !== null)
-      .map(entry => composeText(entry.relativePath)),
+    unlistedDirectories.map(entry => composeText(entry.relativePath)),
   );
   return entry =>
     isInsideAny(composeText(entry.relativePath), unlistedPaths)
@@ -127,14 +148,16 @@ function hasSkippedSubdirectories({ catalogue, content, source }, copyEntries) {
   );
 }
 
-function countStatuses(results) {
+function* countResults(results) {
   const counts = Object.fromEntries(
     VERIFICATION_STATUSES.map(status => [status, 0]),
   );
-  results.forEach(result => {
-    counts[result.status] += 1;
+  let hasCancelledResult = false;
+  yield* forEachInSteps(results, ({ status, reason }) => {
+    counts[status] += 1;
+    hasCancelledResult ||= reason === VerificationReason.CANCELLED;
   });
-  return counts;
+  return { counts, hasCancelledResult };
 }
 
 async function runVerification(options) {
@@ -144,7 +167,7 @@ async function runVerification(options) {
   const { entries: copyEntries, stopReason } = await listCopy(options);
   progress.update({ foundCount: copyEntries.length });
 
-  const isOwnSource = await isOwnSourceOf(options, copyEntries);
+  const isOwnSource = await checkOwnSource(options, copyEntries);
   const isPartialList = isPartial(catalogue);
   const results = await compareEntries({
     entries,
@@ -155,22 +178,28 @@ async function runVerification(options) {
         isOwnSource ? excludeSourceFiles(sequences) : sequences,
         options,
       ),
-    getCopyGapReason: createGapFinder(
-      copyEntries,
-      VerificationReason.COPY_UNREADABLE,
-      REASONS_BY_STOP_REASON[stopReason] ?? null,
+    getCopyGapReason: await runStepsInTimeSlices(
+      createGapFinder(
+        copyEntries,
+        VerificationReason.COPY_UNREADABLE,
+        REASONS_BY_STOP_REASON[stopReason] ?? null,
+      ),
     ),
-    getListGapReason: createGapFinder(
-      entries,
-      VerificationReason.SOURCE_UNREADABLE,
-      isPartialList ? VerificationReason.PARTIAL_LIST : null,
+    getListGapReason: await runStepsInTimeSlices(
+      createGapFinder(
+        entries,
+        VerificationReason.SOURCE_UNREADABLE,
+        isPartialList ? VerificationReason.PARTIAL_LIST : null,
+      ),
     ),
   });
 
-  const removedEntries = await runStepsInTimeSlices(
-    filterInSteps(entries, entry => removedKeys.has(entry.key)),
+  const removedCount = await runStepsInTimeSlices(
+    countInSteps(entries, entry => isRemoved(content, entry)),
   );
-  const counts = countStatuses(results);
+  const { counts, hasCancelledResult } = await runStepsInTimeSlices(
+    countResults(results),
+  );
   const isComplete =
     counts.unchecked === 0 && stopReason === null && !isPartialList;
   return {
@@ -183,11 +212,9 @@ async function runVerification(options) {
     exclusions: {
       subdirectories: hasSkippedSubdirectories(options, copyEntries),
       kindFilter: catalogue.kindFilter,
-      removedCount: removedEntries.length,
+      removedCount,
       isPartialList,
-      isCancelled:
-        stopReason === 'cancelled' ||
-        results.some(result => result.reason === VerificationReason.CANCELLED),
+      isCancelled: stopReason === 'cancelled' || hasCancelledResult,
       isLimitReached: stopReason === 'limit',
     },
   };
@@ -206,15 +233,8 @@ async function runVerification(options) {
  *
  * Rejects if the directory itself cannot be listed.
  */
-export async function verifyCopy({
-  source = null,
-  onProgress = () => {},
-  ...options
-}) {
-  const progress = createProgress(onProgress);
-  try {
-    return await runVerification({ ...options, source, progress });
-  } finally {
-    progress.stop();
-  }
+export function verifyCopy({ source = null, onProgress, ...options }) {
+  return runWithProgress(onProgress, progress =>
+    runVerification({ ...options, source, progress }),
+  );
 }

@@ -1,3 +1,4 @@
+import { runStepsInTimeSlices } from '../runtime/steps';
 import { getSourceUris, restoreSourceAccess } from '../scan/sourceAccess';
 import { createCatalogueRecord, createRecordPatch } from './catalogueRecord';
 import { completeDeletion, tryReleaseUnusedAccess } from './cleanup';
@@ -41,7 +42,7 @@ export function createCatalogueActions(context) {
     const catalogue = repository.getCatalogue(id);
     const content = await readContent(repository.getStorage(id), catalogue);
     // An interruption between two writes leaves the totals behind the content.
-    const totals = computeTotals(content);
+    const totals = await runStepsInTimeSlices(computeTotals(content));
     const areTotalsCurrent = Object.keys(totals).every(
       field =>
         JSON.stringify(totals[field]) === JSON.stringify(catalogue[field]),

@@ -5,7 +5,7 @@ import {
   setColumnsVisible,
 } from '../catalogue/columnLayout';
 import { getGroupColumnKeys } from '../catalogue/columns';
-import { computeTotals } from './totals';
+import { EMPTY_TOTALS } from './totals';
 
 function parseName(name) {
   if (!isValidName(name)) {
@@ -59,7 +59,7 @@ export function createCatalogueRecord({
     createdAt: now,
     updatedAt: now,
     scannedAt: null,
-    ...computeTotals({ entries: [], edits: new Map(), removedKeys: new Set() }),
+    ...EMPTY_TOTALS,
   };
 }
 

@@ -1,12 +1,20 @@
+import { indexByKey } from '../catalogue/entry';
 import { createError, ErrorCode } from '../runtime/errors';
+import {
+  filterInSteps,
+  getMapValues,
+  runStepsInTimeSlices,
+} from '../runtime/steps';
 
-/** Returns the Content fields that derive from a Map of key to entry. */
-export function createEntryFields(entriesByKey) {
-  const entries = [...entriesByKey.values()];
+/** Returns the Content fields that derive from `entries`. */
+export function* createEntryFields(entries, knownEntriesByKey) {
+  const entriesByKey = knownEntriesByKey ?? (yield* indexByKey(entries));
+  const conflictingEntries = yield* filterInSteps(
+    entries,
+    entry => entry.conflictingHashes !== null,
+  );
   const hashConflicts = new Map(
-    entries
-      .filter(entry => entry.conflictingHashes !== null)
-      .map(entry => [entry.key, entry.conflictingHashes]),
+    conflictingEntries.map(entry => [entry.key, entry.conflictingHashes]),
   );
   return { entries, entriesByKey, hashConflicts };
 }
@@ -22,7 +30,9 @@ export async function readContent(storage, catalogue) {
     );
   }
   return {
-    ...createEntryFields(entriesByKey),
+    ...(await runStepsInTimeSlices(
+      createEntryFields(getMapValues(entriesByKey), entriesByKey),
+    )),
     edits: storage.readEdits(),
     removedKeys: storage.readRemovedKeys(),
   };

@@ -2,8 +2,9 @@ import { getCellValue } from '../catalogue/cellValues';
 import { setColumnsVisible } from '../catalogue/columnLayout';
 import { getColumn } from '../catalogue/columns';
 import { createError, ErrorCode } from '../runtime/errors';
+import { getMapValues, runSteps } from '../runtime/steps';
 import { createEntryFields } from './content';
-import { computeTotals, getCountedSize } from './totals';
+import { findMediaFields, updateCounts } from './totals';
 
 function hasColumnType(value, column) {
   if (column.type === 'text' || column.format === 'wallClock') {
@@ -51,6 +52,21 @@ export function createEditActions({ repository }) {
     return entry;
   }
 
+  /** Saves `content`, which differs from the open content only in the rows of `entryKeys`. */
+  function commitContent(id, content, entryKeys, recordChanges, writeContent) {
+    const patch = {
+      ...recordChanges,
+      ...updateCounts(
+        repository.getCatalogue(id),
+        getContent(id),
+        content,
+        entryKeys,
+      ),
+      updatedAt: Date.now(),
+    };
+    repository.commitCatalogue(id, patch, content, writeContent);
+  }
+
   /** Replaces the edits of one entry. No step visits the other entries. */
   function commitEntryEdits(id, entry, entryEdits, layout) {
     const content = getContent(id);
@@ -60,16 +76,7 @@ export function createEditActions({ repository }) {
     } else {
       edits.set(entry.key, entryEdits);
     }
-    const sizeChange = content.removedKeys.has(entry.key)
-      ? 0
-      : getCountedSize(entry, entryEdits) -
-        getCountedSize(entry, content.edits.get(entry.key));
-    const patch = {
-      ...layout,
-      totalSizeBytes: repository.getCatalogue(id).totalSizeBytes + sizeChange,
-      updatedAt: Date.now(),
-    };
-    repository.commitCatalogue(id, patch, { ...content, edits }, () =>
+    commitContent(id, { ...content, edits }, [entry.key], layout, () =>
       repository.getStorage(id).writeEdits(edits),
     );
   }
@@ -101,28 +108,24 @@ export function createEditActions({ repository }) {
     commitEntryEdits(id, entry, { ...otherEdits, [columnKey]: value }, layout);
   }
 
-  function commitContent(id, content, writeContent) {
-    const patch = { ...computeTotals(content), updatedAt: Date.now() };
-    repository.commitCatalogue(id, patch, content, writeContent);
-  }
-
-  function commitRemovedKeys(id, removedKeys) {
-    commitContent(id, { ...getContent(id), removedKeys }, () =>
+  function commitRemovedKeys(id, removedKeys, changedKeys) {
+    const content = { ...getContent(id), removedKeys };
+    const mediaFields = runSteps(findMediaFields(content));
+    commitContent(id, content, changedKeys, mediaFields, () =>
       repository.getStorage(id).writeRemovedKeys(removedKeys),
     );
   }
 
   function removeEntries(id, entryKeys) {
-    const { removedKeys } = getContent(id);
-    commitRemovedKeys(id, new Set([...removedKeys, ...entryKeys]));
+    const removedKeys = new Set(getContent(id).removedKeys);
+    entryKeys.forEach(entryKey => removedKeys.add(entryKey));
+    commitRemovedKeys(id, removedKeys, entryKeys);
   }
 
   function restoreEntries(id, entryKeys) {
     const removedKeys = new Set(getContent(id).removedKeys);
-    for (const entryKey of entryKeys) {
-      removedKeys.delete(entryKey);
-    }
-    commitRemovedKeys(id, removedKeys);
+    entryKeys.forEach(entryKey => removedKeys.delete(entryKey));
+    commitRemovedKeys(id, removedKeys, entryKeys);
   }
 
   /** Removed rows keep their conflict, because the user was not shown it. */
@@ -137,7 +140,11 @@ export function createEditActions({ repository }) {
       }));
     const entriesByKey = new Map(content.entriesByKey);
     acceptedEntries.forEach(entry => entriesByKey.set(entry.key, entry));
-    commitContent(id, { ...content, ...createEntryFields(entriesByKey) }, () =>
+    const entryFields = runSteps(
+      createEntryFields(getMapValues(entriesByKey), entriesByKey),
+    );
+    const acceptedKeys = acceptedEntries.map(entry => entry.key);
+    commitContent(id, { ...content, ...entryFields }, acceptedKeys, null, () =>
       repository.getStorage(id).appendCheckpoint(acceptedEntries),
     );
   }

@@ -1,3 +1,4 @@
+import { runSteps } from '../runtime/steps';
 import { scanSource } from '../scan/scanSource';
 import { getSourceUris } from '../scan/sourceAccess';
 import { tryReleaseUnusedAccess } from './cleanup';
@@ -93,7 +94,7 @@ export function createScanAction(context, openCatalogue) {
     repository.publishCatalogue(
       id,
       {
-        ...computeTotals(content),
+        ...runSteps(computeTotals(content)),
         status: 'partial',
         partialReason: 'interrupted',
       },

@@ -5,7 +5,7 @@ import {
 } from '../catalogue/thumbnails';
 import { forEachConcurrently } from '../runtime/concurrency';
 import { ErrorCode } from '../runtime/errors';
-import { forEachInTimeSlices } from '../scan/iteration';
+import { filterInSteps, runStepsInTimeSlices } from '../runtime/steps';
 import { FILE_SYSTEM_CONCURRENCY } from '../scan/sourceAccess';
 
 /** Returns the `scanSource` options that store thumbnails while temporary access lasts. */
@@ -15,7 +15,9 @@ export function createThumbnailOptions(services, id, source) {
   );
   return {
     needsThumbnail: entry =>
-      temporaryUris.has(entry.uri) && hasThumbnail(entry),
+      temporaryUris.size > 0 &&
+      hasThumbnail(entry) &&
+      temporaryUris.has(entry.uri),
     async storeThumbnail(entry) {
       try {
         await loadThumbnail(services, id, entry, { isPersistent: true });
@@ -29,6 +31,14 @@ export function createThumbnailOptions(services, id, source) {
   };
 }
 
+function isThumbnailStale(previousEntry, entry) {
+  return (
+    entry === undefined ||
+    entry.sizeBytes !== previousEntry.sizeBytes ||
+    entry.modifiedAt !== previousEntry.modifiedAt
+  );
+}
+
 /** Removes the thumbnails of files that a scan dropped or found changed. Never rejects. */
 export async function removeStaleThumbnails(
   { thumbnailGenerator },
@@ -36,17 +46,14 @@ export async function removeStaleThumbnails(
   previousEntries,
   entriesByKey,
 ) {
-  const staleEntries = [];
-  await forEachInTimeSlices(previousEntries, previousEntry => {
-    const entry = entriesByKey.get(previousEntry.key);
-    const isStale =
-      entry === undefined ||
-      entry.sizeBytes !== previousEntry.sizeBytes ||
-      entry.modifiedAt !== previousEntry.modifiedAt;
-    if (isStale && hasThumbnail(previousEntry)) {
-      staleEntries.push(previousEntry);
-    }
-  });
+  const staleEntries = await runStepsInTimeSlices(
+    filterInSteps(
+      previousEntries,
+      entry =>
+        hasThumbnail(entry) &&
+        isThumbnailStale(entry, entriesByKey.get(entry.key)),
+    ),
+  );
   await forEachConcurrently(
     staleEntries,
     { concurrency: FILE_SYSTEM_CONCURRENCY },

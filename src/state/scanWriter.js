@@ -1,6 +1,6 @@
 // Saves the steps of one scan, in an order that loses nothing if the app is
 // terminated between any two writes. docs/storage.md lists that order.
-import { indexByKey } from '../scan/iteration';
+import { runStepsInTimeSlices } from '../runtime/steps';
 import { hasTemporaryAccess } from './catalogueRecord';
 import { createEntryFields } from './content';
 import { markDroppedFiles } from './pickedFiles';
@@ -75,12 +75,19 @@ export function createScanWriter(repository, id, source, isSourceNew) {
       return;
     }
     await storage.writeEntries(entries);
-    const entryFields = createEntryFields(await indexByKey(entries));
-    // Read after the last await, so that an edit made meanwhile is kept.
-    const content = { ...repository.findContent(id), ...entryFields };
+    const entryFields = await runStepsInTimeSlices(createEntryFields(entries));
+    let publishedContent;
+    let content;
+    let totals;
+    // An edit or a removal made between two time slices outdates the totals.
+    do {
+      publishedContent = repository.findContent(id);
+      content = { ...publishedContent, ...entryFields };
+      totals = await runStepsInTimeSlices(computeTotals(content));
+    } while (publishedContent !== repository.findContent(id));
     repository.commitCatalogue(
       id,
-      { ...patch, ...getSourcePatch(), ...computeTotals(content) },
+      { ...patch, ...getSourcePatch(), ...totals },
       content,
     );
   }

@@ -1,9 +1,72 @@
+// The fields of the catalogue record that derive from its content.
+import {
+  getCellValue,
+  getEntryEdits,
+  getEntryKind,
+} from '../catalogue/cellValues';
+import { isRemoved } from '../catalogue/entry';
 import { hasThumbnail } from '../catalogue/thumbnails';
+import { forEachInSteps } from '../runtime/steps';
 
-/** Returns the size that counts towards `totalSizeBytes`, after edits. */
-export function getCountedSize(entry, entryEdits) {
-  const editedSize = entryEdits?.sizeBytes;
-  return (editedSize === undefined ? entry.sizeBytes : editedSize) ?? 0;
+const ADD = 1;
+const SUBTRACT = -1;
+
+export const EMPTY_TOTALS = Object.freeze({
+  rowCount: 0,
+  removedCount: 0,
+  totalSizeBytes: 0,
+  kindCounts: {},
+  warningCount: 0,
+  hashConflictCount: 0,
+  isLocationRedacted: false,
+  coverEntry: null,
+});
+
+function copyCounts(totals) {
+  return {
+    rowCount: totals.rowCount,
+    removedCount: totals.removedCount,
+    totalSizeBytes: totals.totalSizeBytes,
+    kindCounts: { ...totals.kindCounts },
+    warningCount: totals.warningCount,
+    hashConflictCount: totals.hashConflictCount,
+  };
+}
+
+/** Adds `entry`, as edited in `content`, to `counts`, or subtracts it. */
+function countEntry(counts, content, entry, sign) {
+  if (isRemoved(content, entry)) {
+    counts.removedCount += sign;
+    return;
+  }
+  const entryEdits = getEntryEdits(content.edits, entry);
+  const kind = getEntryKind(entry, entryEdits);
+  const { kindCounts } = counts;
+  counts.rowCount += sign;
+  kindCounts[kind] = (kindCounts[kind] ?? 0) + sign;
+  if (kindCounts[kind] === 0) {
+    delete kindCounts[kind];
+  }
+  if (kind !== 'directory') {
+    counts.totalSizeBytes +=
+      sign * (getCellValue(entry, entryEdits, 'sizeBytes') ?? 0);
+  }
+  counts.warningCount += entry.errorCode === null ? 0 : sign;
+  counts.hashConflictCount += entry.conflictingHashes === null ? 0 : sign;
+}
+
+/** Returns the counts of `totals` after a change to only the rows of `entryKeys`. */
+export function updateCounts(totals, previousContent, content, entryKeys) {
+  const counts = copyCounts(totals);
+  new Set(entryKeys).forEach(entryKey => {
+    const entry = content.entriesByKey.get(entryKey);
+    if (entry !== undefined) {
+      const previousEntry = previousContent.entriesByKey.get(entryKey);
+      countEntry(counts, previousContent, previousEntry, SUBTRACT);
+      countEntry(counts, content, entry, ADD);
+    }
+  });
+  return counts;
 }
 
 function createCoverEntry(entry) {
@@ -11,43 +74,32 @@ function createCoverEntry(entry) {
   return { key, uri, kind, sizeBytes, modifiedAt, readStatus };
 }
 
-/** Returns the fields of the catalogue record that derive from its content. */
-export function computeTotals({ entries, edits, removedKeys }) {
-  const kindCounts = {};
-  let removedCount = 0;
-  let totalSizeBytes = 0;
-  let warningCount = 0;
-  let hashConflictCount = 0;
+/** Returns the totals that are not counts, and so cannot be updated row by row. */
+export function* findMediaFields(content) {
   let isLocationRedacted = false;
   let firstImage = null;
-
-  entries.forEach(entry => {
-    if (removedKeys.has(entry.key)) {
-      removedCount += 1;
-      return;
-    }
-    kindCounts[entry.kind] = (kindCounts[entry.kind] ?? 0) + 1;
-    totalSizeBytes += getCountedSize(entry, edits.get(entry.key));
-    warningCount += entry.errorCode === null ? 0 : 1;
-    hashConflictCount += entry.conflictingHashes === null ? 0 : 1;
-    isLocationRedacted ||= entry.isLocationRedacted;
+  yield* forEachInSteps(content.entries, entry => {
+    isLocationRedacted ||=
+      entry.isLocationRedacted && !isRemoved(content, entry);
     if (
       entry.kind === 'image' &&
       (firstImage === null || entry.relativePath < firstImage.relativePath) &&
-      hasThumbnail(entry)
+      hasThumbnail(entry) &&
+      !isRemoved(content, entry)
     ) {
       firstImage = entry;
     }
   });
-
   return {
-    rowCount: entries.length - removedCount,
-    removedCount,
-    totalSizeBytes,
-    kindCounts,
-    warningCount,
-    hashConflictCount,
     isLocationRedacted,
     coverEntry: firstImage && createCoverEntry(firstImage),
   };
+}
+
+export function* computeTotals(content) {
+  const counts = copyCounts(EMPTY_TOTALS);
+  yield* forEachInSteps(content.entries, entry =>
+    countEntry(counts, content, entry, ADD),
+  );
+  return { ...counts, ...(yield* findMediaFields(content)) };
 }

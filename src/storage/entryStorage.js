@@ -1,7 +1,7 @@
 // The entries of one catalogue: a snapshot, and checkpoints that update single
 // entries. A checkpoint names the snapshot revision it applies to, so those that
 // an interruption leaves behind a newer snapshot are ignored.
-import { createTimeSlicer } from '../runtime/timeSlicer';
+import { runStepsInTimeSlices } from '../runtime/steps';
 import { decodeBlock, encodeBlock } from './entryBlock';
 import {
   createCorruptionError,
@@ -18,41 +18,82 @@ const ELEMENT_SEPARATOR = ',\n';
 
 const getCheckpointKey = index => `checkpoint:${index}`;
 
+function addEntries(entriesByKey, entries) {
+  entries.forEach(entry => entriesByKey.set(entry.key, entry));
+}
+
+/** Adds the entries of the snapshot `text` to `entriesByKey`, and returns its revision. */
+function* decodeSnapshot(key, text, entriesByKey) {
+  let end = text.indexOf(ELEMENT_SEPARATOR);
+  const readElement = start =>
+    text.slice(start, end === -1 ? -']'.length : end);
+  const header = parseDocument(key, readElement('['.length), fields => fields);
+  while (end !== -1) {
+    const start = end + ELEMENT_SEPARATOR.length;
+    end = text.indexOf(ELEMENT_SEPARATOR, start);
+    addEntries(
+      entriesByKey,
+      decodeOrThrow(key, () => decodeBlock(JSON.parse(readElement(start)))),
+    );
+    if (end !== -1) {
+      yield;
+    }
+  }
+  if (entriesByKey.size !== header.entryCount) {
+    throw createCorruptionError(
+      key,
+      `entryCount is ${header.entryCount}, found ${entriesByKey.size}`,
+    );
+  }
+  return header.revision;
+}
+
+function* encodeSnapshot(entries, revision) {
+  let text = `[${serializeDocument({ revision, entryCount: entries.length })}`;
+  for (let start = 0; start < entries.length; start += ENTRIES_PER_BLOCK) {
+    if (start > 0) {
+      yield;
+    }
+    const block = encodeBlock(entries.slice(start, start + ENTRIES_PER_BLOCK));
+    // Hermes appends in place, whereas a final `join` would copy it all in one step.
+    text += ELEMENT_SEPARATOR + JSON.stringify(block);
+  }
+  return text + ']';
+}
+
 /** `readEntries` must resolve before the first write. */
 export function createEntryStorage(store, catalogueId) {
   const snapshotKey = `entries:${catalogueId}`;
   let revision = 0;
   let checkpointCount = 0;
 
-  async function readSnapshot(entriesByKey, timeSlicer) {
-    const text = store.getString(snapshotKey);
-    if (text === undefined) {
-      return 0;
-    }
-    let end = text.indexOf(ELEMENT_SEPARATOR);
-    const readElement = start => text.slice(start, end === -1 ? -1 : end);
-    const header = parseDocument(
-      snapshotKey,
-      readElement('['.length),
-      fields => fields,
+  /** Returns undefined unless checkpoint `index` applies to `snapshotRevision`. */
+  function readCheckpoint(index, snapshotRevision) {
+    return readDocument(store, getCheckpointKey(index), fields =>
+      fields.revision === snapshotRevision ? decodeBlock(fields) : undefined,
     );
-    while (end !== -1) {
-      const start = end + ELEMENT_SEPARATOR.length;
-      end = text.indexOf(ELEMENT_SEPARATOR, start);
-      decodeOrThrow(snapshotKey, () =>
-        decodeBlock(JSON.parse(readElement(start))),
-      ).forEach(entry => entriesByKey.set(entry.key, entry));
-      if (timeSlicer.isExpired()) {
-        await timeSlicer.yieldControl();
+  }
+
+  function* readStoredEntries() {
+    const entriesByKey = new Map();
+    const text = store.getString(snapshotKey);
+    const storedRevision =
+      text === undefined
+        ? 0
+        : yield* decodeSnapshot(snapshotKey, text, entriesByKey);
+    let storedCount = 0;
+    let checkpointEntries = readCheckpoint(storedCount, storedRevision);
+    while (checkpointEntries !== undefined) {
+      addEntries(entriesByKey, checkpointEntries);
+      storedCount += 1;
+      checkpointEntries = readCheckpoint(storedCount, storedRevision);
+      if (checkpointEntries !== undefined) {
+        yield;
       }
     }
-    if (entriesByKey.size !== header.entryCount) {
-      throw createCorruptionError(
-        snapshotKey,
-        `entryCount is ${header.entryCount}, found ${entriesByKey.size}`,
-      );
-    }
-    return header.revision;
+    revision = storedRevision;
+    checkpointCount = storedCount;
+    return entriesByKey;
   }
 
   function removeCheckpoints() {
@@ -74,44 +115,15 @@ export function createEntryStorage(store, catalogueId) {
 
   return {
     /** Resolves to a Map from key to entry, in stored order. */
-    async readEntries() {
-      const timeSlicer = createTimeSlicer();
-      const entriesByKey = new Map();
-      const storedRevision = await readSnapshot(entriesByKey, timeSlicer);
-      const readCheckpoint = index =>
-        readDocument(store, getCheckpointKey(index), fields =>
-          fields.revision === storedRevision ? decodeBlock(fields) : undefined,
-        );
-      let index = 0;
-      for (let entries; (entries = readCheckpoint(index)); index++) {
-        entries.forEach(entry => entriesByKey.set(entry.key, entry));
-        if (timeSlicer.isExpired()) {
-          await timeSlicer.yieldControl();
-        }
-      }
-      revision = storedRevision;
-      checkpointCount = index;
-      return entriesByKey;
-    },
+    readEntries: () => runStepsInTimeSlices(readStoredEntries()),
 
     hasSnapshot: () => revision > 0,
 
     async writeEntries(entries) {
-      const timeSlicer = createTimeSlicer();
-      const elements = [
-        serializeDocument({
-          revision: revision + 1,
-          entryCount: entries.length,
-        }),
-      ];
-      for (let start = 0; start < entries.length; start += ENTRIES_PER_BLOCK) {
-        const blockEntries = entries.slice(start, start + ENTRIES_PER_BLOCK);
-        elements.push(JSON.stringify(encodeBlock(blockEntries)));
-        if (timeSlicer.isExpired()) {
-          await timeSlicer.yieldControl();
-        }
-      }
-      store.setString(snapshotKey, `[${elements.join(ELEMENT_SEPARATOR)}]`);
+      const text = await runStepsInTimeSlices(
+        encodeSnapshot(entries, revision + 1),
+      );
+      store.setString(snapshotKey, text);
       revision += 1;
       removeCheckpoints();
     },

@@ -1,7 +1,7 @@
 // Every stored value is JSON that carries the format version. See docs/storage.md.
 import { createError, ErrorCode } from '../runtime/errors';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export function createCorruptionError(key, detail, cause) {
   return createError(

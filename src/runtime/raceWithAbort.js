@@ -1,4 +1,4 @@
-import { createError, ErrorCode } from '../runtime/errors';
+import { createCancellationError } from './errors';
 
 /**
  * Settles like `promise`, but rejects with CANCELLED as soon as `signal` is
@@ -9,8 +9,7 @@ export function raceWithAbort(promise, signal) {
     return promise;
   }
   return new Promise((resolve, reject) => {
-    const rejectAsCancelled = () =>
-      reject(createError(ErrorCode.CANCELLED, 'signal was aborted'));
+    const rejectAsCancelled = () => reject(createCancellationError());
     signal.addEventListener('abort', rejectAsCancelled);
     Promise.resolve(promise)
       .then(resolve, reject)

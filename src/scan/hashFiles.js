@@ -1,12 +1,11 @@
 // Reads the hashes that a copy check or a duplicate search needs, and stores none.
-import { forEachInSteps, runStepsInTimeSlices } from '../catalogue/steps';
 import { VerificationReason } from '../catalogue/verificationReasons';
 import { forEachConcurrently } from '../runtime/concurrency';
 import { isCancellation, throwIfAborted } from '../runtime/errors';
-import { raceWithAbort } from './cancellation';
+import { raceWithAbort } from '../runtime/raceWithAbort';
+import { forEachInSteps, runStepsInTimeSlices } from '../runtime/steps';
 import { checkMediaRedaction, isRedactable } from './mediaAccess';
-
-const HASH_CONCURRENCY = 4;
+import { HASH_CONCURRENCY } from './sourceAccess';
 
 /** The hash of a file that has changed since the scan does not describe its row. */
 function hasChangedSinceScan(entry, stat) {
@@ -20,7 +19,7 @@ function createHashReader({ services, catalogue, signal }, isRedacting) {
   const { fileSystem, sourcePicker } = services;
   let directoryAccess = null;
 
-  function restoreSourceAccess(entry) {
+  function restoreEntryAccess(entry) {
     if (catalogue.sourceType !== 'directory') {
       return sourcePicker.restoreAccess(entry.uri);
     }
@@ -34,7 +33,7 @@ function createHashReader({ services, catalogue, signal }, isRedacting) {
     }
     try {
       if (!isCopy) {
-        await restoreSourceAccess(entry);
+        await restoreEntryAccess(entry);
         if (hasChangedSinceScan(entry, await fileSystem.statFile(entry.uri))) {
           return { failure: VerificationReason.SOURCE_CHANGED };
         }
@@ -74,7 +73,7 @@ async function hashSequences(sequences, options) {
   const isRedacting = await checkMediaRedaction({
     photoPermission: services.photoPermission,
     entries,
-    confirmMediaAccess: confirmMediaAccess ?? (async () => false),
+    confirmMediaAccess,
   });
   const readHash = createHashReader(options, isRedacting);
 
@@ -85,19 +84,15 @@ async function hashSequences(sequences, options) {
     async sequence => {
       let hasFailed = false;
       for (const file of sequence) {
-        const { relativePath, sizeBytes } = file.entry;
         if (!hasFailed) {
-          progress.update({ currentPath: relativePath });
+          progress.startFile(file.entry);
           const outcome = await readHash(file);
           // After an abort the caller is already reading the files.
           throwIfAborted(signal);
           Object.assign(file, outcome);
           hasFailed = file.failure !== null;
         }
-        progress.update({
-          completedCount: progress.values.completedCount + 1,
-          completedBytes: progress.values.completedBytes + (sizeBytes ?? 0),
-        });
+        progress.completeFile(file.entry);
       }
     },
   );
