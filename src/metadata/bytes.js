@@ -2,6 +2,17 @@ export function createDataView(bytes) {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 
+/** Returns the big-endian unsigned integer that continues `initialValue` with `bytes`. */
+export function parseUnsigned(bytes, initialValue = 0) {
+  return bytes.reduce((value, byte) => value * 256 + byte, initialValue);
+}
+
+export function getUint64(view, offset, isLittleEndian) {
+  const first = view.getUint32(offset, isLittleEndian);
+  const second = view.getUint32(offset + 4, isLittleEndian);
+  return isLittleEndian ? second * 2 ** 32 + first : first * 2 ** 32 + second;
+}
+
 /** Returns one character per byte in [start, end), for signatures and ISO 8859-1 text. */
 export function decodeLatin1(bytes, start = 0, end = bytes.length) {
   const CHUNK_LENGTH = 8192;

@@ -1,7 +1,5 @@
-import { listBoxes } from '../media/boxes';
+import { findDescendantBox, getRootBox, listBoxes } from '../media/boxes';
 import { createMemoryReader, createSliceReader } from '../subReaders';
-
-const getRootBox = reader => ({ contentStart: 0, end: reader.sizeBytes });
 
 /** Lists the ISO base media boxes in `bytes` as `{ type, payload }`. */
 export async function splitBoxes(bytes) {
@@ -15,8 +13,8 @@ export async function splitBoxes(bytes) {
 
 /** Resolves to a reader over the payload of the first box of `type`, or to null. */
 export async function findBox(reader, type) {
-  const box = (await listBoxes(reader, getRootBox(reader), type)).pop();
-  return box?.type === type
+  const box = await findDescendantBox(reader, getRootBox(reader), [type]);
+  return box
     ? createSliceReader(reader, box.contentStart, box.end - box.contentStart)
     : null;
 }

@@ -69,16 +69,28 @@ async function readNikonNote({ tiff, offset }) {
   };
 }
 
-async function readOlympusNote({ tiff, offset, signature }) {
+function readOlympusDirectory({ tiff, offset, signature }) {
   const directoryOffset = signature.startsWith('OLYMPUS') ? 12 : 16;
-  const directory = await readDirectory(
+  return readDirectory(
     {
       reader: createSliceReader(tiff.reader, offset),
       isLittleEndian: signature.startsWith('II', directoryOffset - 4),
     },
     directoryOffset,
   );
-  const equipment = await directory.readSubdirectory(0x2010);
+}
+
+/** The field is either a pointer or, in older cameras, the directory itself. */
+function readOlympusSubdirectory(directory, tag) {
+  const field = directory.getField(tag);
+  return field?.isInline === false
+    ? readDirectory(directory.tiff, field.offset)
+    : directory.readSubdirectory(tag);
+}
+
+async function readOlympusNote(note) {
+  const directory = await readOlympusDirectory(note);
+  const equipment = await readOlympusSubdirectory(directory, 0x2010);
   return {
     serialNumber: await readText(equipment, 0x0101),
     lensSerialNumber: await readText(equipment, 0x0202),
@@ -122,24 +134,51 @@ const NOTE_READERS = [
   ['PENTAX \0', readRelativePentaxNote],
 ];
 
+/** Resolves to `{ tiff, offset, signature }`, or to null if there is no maker note. */
+async function findNote(exifDirectory) {
+  const field = exifDirectory.getField(Tag.MAKER_NOTE);
+  if (!field) {
+    return null;
+  }
+  const { tiff } = exifDirectory;
+  const signature = decodeLatin1(
+    await tiff.reader.readBytes(field.offset, SIGNATURE_BYTES),
+  );
+  return { tiff, offset: field.offset, signature };
+}
+
 /** Reads the owner, serial numbers and lens that older cameras keep outside standard EXIF. */
 export async function readMakerNote(
   exifDirectory,
   { cameraMake, cameraModel },
 ) {
-  const field = exifDirectory.getField(Tag.MAKER_NOTE);
-  if (!field) {
+  const note = await findNote(exifDirectory);
+  if (!note) {
     return {};
   }
-  const { tiff } = exifDirectory;
-  const { offset } = field;
-  const signature = decodeLatin1(
-    await tiff.reader.readBytes(offset, SIGNATURE_BYTES),
-  );
   // Canon's note has no signature.
   const readNote =
     cameraMake === 'Canon'
       ? readCanonNote
-      : NOTE_READERS.find(([prefix]) => signature.startsWith(prefix))?.[1];
-  return readNote ? readNote({ tiff, offset, signature, cameraModel }) : {};
+      : NOTE_READERS.find(([prefix]) => note.signature.startsWith(prefix))?.[1];
+  return readNote ? readNote({ ...note, cameraModel }) : {};
+}
+
+/** Resolves to the crop in the maker note of an ORF, or to null for any other note. */
+export async function readOlympusCropSize(exifDirectory) {
+  const note = await findNote(exifDirectory);
+  if (!/^(OLYMP|OM SYSTEM)/.test(note?.signature)) {
+    return null;
+  }
+  // The offsets of the older "OLYMP" note count from the TIFF header.
+  const directory = note.signature.startsWith('OLYMP\0')
+    ? await readDirectory(note.tiff, note.offset + 8)
+    : await readOlympusDirectory(note);
+  const rawSettings =
+    (await readOlympusSubdirectory(directory, 0x2040)) ??
+    (await readOlympusSubdirectory(directory, 0x3000));
+  return {
+    pixelWidth: await rawSettings.readNumber(0x0614),
+    pixelHeight: await rawSettings.readNumber(0x0615),
+  };
 }

@@ -1,15 +1,17 @@
 import { decodeLatin1 } from '../bytes';
 import { tryParse } from '../values';
 import { readJpeg } from './jpeg';
+import { readCroppedSize, readExifSize } from './rawSize';
 import { readDirectory, readFirstDirectory } from './tiffDirectory';
 import { Tag } from './tiffTags';
 
+const COLOR_FILTER_ARRAY = 32803;
 const LINEAR_RAW = 34892;
 // Palette, YCbCr and colour filter array data all describe RGB images.
 // prettier-ignore
 const COLOR_SPACES_BY_INTERPRETATION = {
   0: 'Gray', 1: 'Gray', 2: 'RGB', 3: 'RGB', 5: 'CMYK', 6: 'RGB', 8: 'Lab',
-  9: 'Lab', 10: 'Lab', 32803: 'RGB', [LINEAR_RAW]: 'RGB',
+  9: 'Lab', 10: 'Lab', [COLOR_FILTER_ARRAY]: 'RGB', [LINEAR_RAW]: 'RGB',
 };
 const ALPHA_SAMPLE_TYPES = [1, 2];
 const REDUCED_RESOLUTION_FLAG = 1;
@@ -78,14 +80,24 @@ async function readImageValues(directory) {
   };
 }
 
-/** CR2's directories describe previews and the uncropped sensor; only EXIF has the image's size. */
-async function readCanonRawValues(directory) {
-  const exifDirectory = await directory.readSubdirectory(Tag.EXIF_IFD);
-  return {
-    pixelWidth: await exifDirectory.readNumber(Tag.PIXEL_X_DIMENSION),
-    pixelHeight: await exifDirectory.readNumber(Tag.PIXEL_Y_DIMENSION),
-    ...RAW_VALUES,
-  };
+async function hasSensorMargin(directory) {
+  const interpretation = await directory.readNumber(
+    Tag.PHOTOMETRIC_INTERPRETATION,
+  );
+  return (
+    interpretation === COLOR_FILTER_ARRAY &&
+    !directory.getField(Tag.DEFAULT_CROP_SIZE)
+  );
+}
+
+async function readMainImage(firstDirectory, image, isOlympusRaw) {
+  const directory = await findMainDirectory(firstDirectory);
+  image.values = directory ? await readImageValues(directory) : {};
+  // ORF labels its colour sensor data as greyscale.
+  if (directory && (isOlympusRaw || (await hasSensorMargin(directory)))) {
+    const size = await readCroppedSize(firstDirectory, image.values);
+    image.values = { ...size, ...RAW_VALUES };
+  }
 }
 
 /** RW2 has its own tags, and keeps its complete EXIF in an embedded JPEG. */
@@ -123,13 +135,9 @@ export async function readTiff(reader, image) {
   if (header.startsWith('IIU')) {
     await readPanasonicRaw(directory, image);
   } else if (header.endsWith('CR\x02')) {
-    image.values = await readCanonRawValues(directory);
+    // CR2's directories describe previews and the uncropped sensor.
+    image.values = { ...(await readExifSize(directory)), ...RAW_VALUES };
   } else {
-    const mainDirectory = await findMainDirectory(directory);
-    image.values = mainDirectory ? await readImageValues(mainDirectory) : {};
-    if (/^(IIR|MMO)/.test(header)) {
-      // ORF labels its colour sensor data as greyscale.
-      Object.assign(image.values, RAW_VALUES);
-    }
+    await readMainImage(directory, image, /^(IIR|MMO)/.test(header));
   }
 }

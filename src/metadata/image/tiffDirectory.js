@@ -1,5 +1,5 @@
 import { createError, ErrorCode } from '../../runtime/errors';
-import { createDataView, decodeLatin1 } from '../bytes';
+import { createDataView, decodeLatin1, getUint64 } from '../bytes';
 import { createSliceReader } from '../subReaders';
 
 // Indexed by field type. 16 to 18 are BigTIFF's, and 129 is EXIF 3's UTF-8.
@@ -23,11 +23,7 @@ function getUnsigned(view, offset, size, isLittleEndian) {
     case 4:
       return view.getUint32(offset, isLittleEndian);
     default:
-      return (
-        view.getUint32(offset + (isLittleEndian ? 4 : 0), isLittleEndian) *
-          2 ** 32 +
-        view.getUint32(offset + (isLittleEndian ? 0 : 4), isLittleEndian)
-      );
+      return getUint64(view, offset, isLittleEndian);
   }
 }
 

@@ -7,6 +7,7 @@ export const Tag = Object.freeze({
   SAMPLES_PER_PIXEL: 0x0115,
   SUB_IFDS: 0x014a,
   EXTRA_SAMPLES: 0x0152,
+  JPEG_OFFSET: 0x0201,
   XMP: 0x02bc,
   IPTC: 0x83bb,
   PHOTOSHOP: 0x8649,

@@ -1,9 +1,17 @@
-import { createDataView, decodeLatin1 } from '../bytes';
+import { createDataView, decodeLatin1, getUint64 } from '../bytes';
 
+/** The first box of an MP4, or of a QuickTime movie without `ftyp`. */
+export const MP4_PATTERN = /^[^]{4}(ftyp|moov|mdat|wide|free|skip|pnot)/;
 const HEADER_BYTES = 8;
 const LARGE_HEADER_BYTES = 16;
 const SIZE_TO_END = 0;
 const SIZE_IS_LARGE = 1;
+
+/** Returns the whole of `reader` as the parent of its top-level boxes. */
+export const getRootBox = reader => ({
+  contentStart: 0,
+  end: reader.sizeBytes,
+});
 
 async function readBox(rangeReader, start, parentEnd) {
   const header = await rangeReader.readBytes(start, LARGE_HEADER_BYTES);
@@ -13,7 +21,7 @@ async function readBox(rangeReader, start, parentEnd) {
   if (size === SIZE_TO_END) {
     size = parentEnd - start;
   } else if (size === SIZE_IS_LARGE && header.length === LARGE_HEADER_BYTES) {
-    size = view.getUint32(8) * 2 ** 32 + view.getUint32(12);
+    size = getUint64(view, HEADER_BYTES, false);
     contentStart = start + LARGE_HEADER_BYTES;
   }
   return {

@@ -1,5 +1,5 @@
 import { createError, ErrorCode } from '../../runtime/errors';
-import { createDataView, decodeLatin1 } from '../bytes';
+import { createDataView, decodeLatin1, getUint64 } from '../bytes';
 import { inflateRaw } from '../inflate';
 import { createSliceReader, readBlock } from '../subReaders';
 
@@ -14,9 +14,6 @@ const ENTRY_HEADER_BYTES = 46;
 const LOCAL_HEADER_BYTES = 30;
 const ENCRYPTED_FLAG = 1;
 const Method = { STORED: 0, DEFLATED: 8 };
-
-const getUint64 = (view, offset) =>
-  view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
 
 async function findEndRecord(reader) {
   for (const searchSize of END_SEARCH_SIZES) {
@@ -42,9 +39,9 @@ async function readCentralDirectory(reader) {
   let offset = endRecord.getUint32(16, true);
   if (length === ZIP64_MARKER || offset === ZIP64_MARKER) {
     const locator = await readView(endOffset - ZIP64_LOCATOR_BYTES, 16);
-    const zip64Record = await readView(getUint64(locator, 8), 56);
-    length = getUint64(zip64Record, 40);
-    offset = getUint64(zip64Record, 48);
+    const zip64Record = await readView(getUint64(locator, 8, true), 56);
+    length = getUint64(zip64Record, 40, true);
+    offset = getUint64(zip64Record, 48, true);
   }
   return readBlock(createSliceReader(reader, offset, length));
 }
@@ -65,7 +62,7 @@ function readEntryExtent(view, position) {
   let wideFieldCount = 0;
   return fields.map(value =>
     value === ZIP64_MARKER
-      ? getUint64(view, extraOffset + 4 + 8 * wideFieldCount++)
+      ? getUint64(view, extraOffset + 4 + 8 * wideFieldCount++, true)
       : value,
   );
 }

@@ -1,6 +1,7 @@
 // Locates objects through cross-reference tables and streams (ISO 32000, 7.5).
 // A location is `{ offset }`, `{ streamNumbers }` for an object in an object
 // stream, or null for a free object. Only the entries asked for are decoded.
+import { parseUnsigned } from '../bytes';
 import { decodeStream } from './filters';
 import {
   readDirectObject,
@@ -94,9 +95,7 @@ function listStreamSubsections(trailer, fieldWidths) {
 function parseStreamEntry(bytes, entryOffset, fieldWidths) {
   const [typeWidth, locationWidth] = fieldWidths;
   const readField = (offset, width) =>
-    bytes
-      .subarray(offset, offset + width)
-      .reduce((value, byte) => value * 256 + byte, 0);
+    parseUnsigned(bytes.subarray(offset, offset + width));
   const type =
     typeWidth === 0
       ? EntryType.UNCOMPRESSED
