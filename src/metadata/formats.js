@@ -23,6 +23,8 @@ const SIGNATURES = [
   ],
   ['media', /^(ID3|fLaC|OggS|\x1aE\xdf\xa3|(RIFF|RF64)[^]{4}(WAVE|AVI ))/],
   ['media', /^(FORM[^]{4}AIF[FC]|[^]{4}ftyp|\0[^]{3}(moov|mdat|wide|free))/],
+  // ASF, the container of WMA and WMV.
+  ['media', /^0&\xb2u\x8ef\xcf\x11/],
   // An MPEG audio or ADTS frame. 0xfffe is left out: it starts UTF-16 text.
   ['media', /^\xff[\xe2\xe3\xf0-\xf5\xf8-\xfd]/],
   ['pdf', /^\s*%PDF-/],

@@ -5,10 +5,14 @@ import {
   encodeUtf16Be,
   joinBytes,
 } from '../../../test/fixtures/image/binary';
-import { readFixture } from '../../../test/fixtures/image/readFixture';
+import {
+  measureRead,
+  readFixture,
+} from '../../../test/fixtures/image/readFixture';
 import {
   buildBox,
   buildItemList,
+  buildLongMovie,
   buildTextItem,
   loadMedia,
   locateBox,
@@ -32,7 +36,7 @@ const buildQuickTimeText = (type, language, text) =>
   buildBox(type, encodeUint16(text.length), encodeUint16(language), text);
 
 describe('a damaged file', () => {
-  test('keeps everything when its media data is cut short', async () => {
+  test('keeps its tracks and tags when its media data is cut short', async () => {
     const metadata = await readFixture(MOVIE.subarray(0, MOVIE.length - 100));
     expect(metadata).toMatchObject({ ...TRACK_VALUES, title: 'Café' });
   });
@@ -136,6 +140,36 @@ test.each([
     });
   },
 );
+
+test.each([
+  ['\xa5', 'AC-3'],
+  ['\xad', 'Opus'],
+  ['\xe1', 'QCELP'],
+  ['\xf0', 'mp4a'],
+])(
+  'names an mp4a track with object type %j as %s',
+  async (objectType, codecName) => {
+    const bytes = overwriteText(MOVIE, '\x40\x15', `${objectType}\x15`);
+    expect((await readFixture(bytes)).codecs).toBe(`H.264, ${codecName}`);
+  },
+);
+
+test('reads a sample rate above 65,535 Hz from the rate box of a PCM track', async () => {
+  const bytes = overwriteText(loadMedia('aac.m4a'), 'mp4a', 'ipcm');
+  const { start } = locateBox(bytes, 'esds');
+  bytes.set(
+    joinBytes('srat', encodeUint32(0), encodeUint32(192000)),
+    start + 4,
+  );
+  expect((await readFixture(bytes)).audioSampleRate).toBe(192000);
+});
+
+test('reads only the sample sizes among the tables of a long movie', async () => {
+  const frameCount = 100000;
+  const { metadata, byteCount } = await measureRead(buildLongMovie(frameCount));
+  expect(metadata.videoBitRate).toBe(frameCount * 8);
+  expect(byteCount).toBeLessThan(frameCount * 4 * 1.5);
+});
 
 test('reports AMR as 8 kHz mono, whatever the sample entry says', async () => {
   const bytes = overwriteText(loadMedia('h263.3gp'), 'mp4a', 'samr');

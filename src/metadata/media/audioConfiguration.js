@@ -1,10 +1,10 @@
-// Reads an MP4 audio track's channel count and sample rate from its codec
-// configuration. The fields of the sample entry, which music-metadata reports,
-// are often fixed at 2 channels and cannot hold a rate above 65,535 Hz.
+// Reads an MP4 audio track's codec, channel count and sample rate from its codec
+// configuration. The sample entry, which music-metadata reports, is `mp4a` for many
+// codecs, is often fixed at 2 channels and cannot hold a rate above 65,535 Hz.
 import { createDataView, decodeLatin1 } from '../bytes';
 import { findDescendantBox } from './boxes';
+import { findSampleTable } from './sampleTables';
 
-const SAMPLE_TABLE_PATH = ['mdia', 'minf', 'stbl'];
 const MAX_DESCRIPTION_BYTES = 1024;
 // The header of `stsd`, and the size and type of its first sample entry.
 const ENTRY_HEADER_BYTES = 16;
@@ -17,8 +17,16 @@ const AAC_CHANNEL_COUNTS = [undefined, 1, 2, 3, 4, 5, 6, 8];
 const AacObjectType = { LOW_COMPLEXITY: 2, SBR: 5, PARAMETRIC_STEREO: 29 };
 const SBR_SYNC_WORD = 0x2b7;
 const PARAMETRIC_STEREO_SYNC_WORD = 0x548;
-const MPEG_4_AUDIO_INDICATION = 0x40;
-const MP3_MONO_MODE = 3;
+// By objectTypeIndication. 0x69 and 0x6b stand for any layer of MPEG audio.
+// prettier-ignore
+const CODEC_NAMES_BY_INDICATION = {
+  0x40: 'AAC', 0x66: 'AAC', 0x67: 'AAC', 0x68: 'AAC', 0x69: 'MP3', 0x6b: 'MP3',
+  0xa0: 'EVRC', 0xa5: 'AC-3', 0xa6: 'E-AC-3', 0xa9: 'DTS', 0xaa: 'DTS', 0xab: 'DTS',
+  0xac: 'DTS', 0xad: 'Opus', 0xc1: 'FLAC', 0xdd: 'Vorbis', 0xe1: 'QCELP',
+};
+const VORBIS_SIGNATURE = '\x01vorbis';
+const MPEG_CODEC_NAMES_BY_LAYER_CODE = { 1: 'MP3', 2: 'MP2', 3: 'MP1' };
+const MPEG_MONO_MODE = 3;
 // By audio coding mode, without the low-frequency channel.
 const AC_3_CHANNEL_COUNTS = [2, 1, 2, 3, 3, 4, 4, 5];
 // By bit of E-AC-3's chan_loc, the most significant first.
@@ -28,6 +36,7 @@ const E_AC_3_EXTRA_CHANNEL_COUNTS = [1, 1, 2, 2, 2, 1, 1, 2, 2];
 function createBitReader(bytes) {
   let bitOffset = 0;
   return {
+    bytes,
     skipBits(bitCount) {
       bitOffset += bitCount;
     },
@@ -74,6 +83,19 @@ function parseAacConfiguration({ readBits }) {
   };
 }
 
+function parseVorbisConfiguration(bytes) {
+  const headerOffset = decodeLatin1(bytes).indexOf(VORBIS_SIGNATURE);
+  return headerOffset === -1
+    ? {}
+    : {
+        audioChannelCount: bytes[headerOffset + 11],
+        audioSampleRate: createDataView(bytes).getUint32(
+          headerOffset + 12,
+          true,
+        ),
+      };
+}
+
 /** ISO/IEC 14496-1: an ES descriptor holds a decoder descriptor, which holds the configuration. */
 function parseElementaryStream(bits) {
   function skipDescriptorHeader() {
@@ -85,14 +107,24 @@ function parseElementaryStream(bits) {
   bits.skipBits(32);
   skipDescriptorHeader();
   bits.skipBits(16);
-  const hasOptionalFields = bits.readBits(8) >= 0x20;
+  // The flags announce a stream dependency, a URL and a clock reference.
+  const flags = bits.readBits(8);
+  bits.skipBits(flags & 0x80 ? 16 : 0);
+  bits.skipBits(flags & 0x40 ? bits.readBits(8) * 8 : 0);
+  bits.skipBits(flags & 0x20 ? 16 : 0);
   skipDescriptorHeader();
-  if (hasOptionalFields || bits.readBits(8) !== MPEG_4_AUDIO_INDICATION) {
-    return {};
-  }
+  const codecName = CODEC_NAMES_BY_INDICATION[bits.readBits(8)] ?? 'mp4a';
   bits.skipBits(96);
   skipDescriptorHeader();
-  return parseAacConfiguration(bits);
+  switch (codecName) {
+    case 'AAC':
+      // music-metadata's name stands, since it tells AAC from ALS and USAC.
+      return parseAacConfiguration(bits);
+    case 'Vorbis':
+      return { codecName, ...parseVorbisConfiguration(bits.bytes) };
+    default:
+      return { codecName };
+  }
 }
 
 function readAc3ChannelCount({ readBits }) {
@@ -111,6 +143,11 @@ function parseEnhancedAc3(bits) {
   return { audioChannelCount };
 }
 
+function parseSampleRateBox(bits) {
+  bits.skipBits(32);
+  return { audioSampleRate: bits.readBits(32) };
+}
+
 function createChannelCountParser(bitOffset, readChannelCount) {
   return bits => {
     bits.skipBits(bitOffset);
@@ -123,6 +160,8 @@ const readByte = bits => bits.readBits(8);
 /** By sample entry type: the type of its configuration box, and that box's parser. */
 const CONFIGURATION_FORMATS = new Map([
   ['mp4a', ['esds', parseElementaryStream]],
+  ['ipcm', ['srat', parseSampleRateBox]],
+  ['fpcm', ['srat', parseSampleRateBox]],
   ['ac-3', ['dac3', createChannelCountParser(10, readAc3ChannelCount)]],
   ['ec-3', ['dec3', parseEnhancedAc3]],
   ['Opus', ['dOps', createChannelCountParser(8, readByte)]],
@@ -134,8 +173,8 @@ const CONFIGURATION_FORMATS = new Map([
   ],
 ]);
 
-/** MP3 has no configuration box, so the header of its first frame takes that role. */
-async function readMp3Configuration(rangeReader, sampleTable) {
+/** MPEG audio has no configuration box, so the header of its first frame takes that role. */
+async function readMpegConfiguration(rangeReader, sampleTable) {
   const offsetBox = await findDescendantBox(rangeReader, sampleTable, ['stco']);
   const offsetBytes = await rangeReader.readBytes(
     offsetBox.contentStart + 8,
@@ -146,19 +185,18 @@ async function readMp3Configuration(rangeReader, sampleTable) {
     4,
   );
   return header.length === 4 && header[0] === 0xff
-    ? { audioChannelCount: header[3] >> 6 === MP3_MONO_MODE ? 1 : 2 }
+    ? {
+        codecName: MPEG_CODEC_NAMES_BY_LAYER_CODE[(header[1] >> 1) & 3],
+        audioChannelCount: header[3] >> 6 === MPEG_MONO_MODE ? 1 : 2,
+      }
     : {};
 }
 
-/** Resolves to the values that the codec configuration of `trackBox` gives. */
+/** Resolves to those of `codecName`, `audioSampleRate` and `audioChannelCount` that `trackBox` configures. */
 export async function readAudioConfiguration(rangeReader, trackBox, codecName) {
-  const sampleTable = await findDescendantBox(
-    rangeReader,
-    trackBox,
-    SAMPLE_TABLE_PATH,
-  );
+  const sampleTable = await findSampleTable(rangeReader, trackBox);
   if (codecName === 'MP3') {
-    return readMp3Configuration(rangeReader, sampleTable);
+    return readMpegConfiguration(rangeReader, sampleTable);
   }
   const { contentStart, end } = await findDescendantBox(
     rangeReader,

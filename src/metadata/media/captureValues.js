@@ -1,4 +1,5 @@
 // The camera, time and position that phones record in a video.
+import { getCoordinates } from '../image/cameraValues';
 import { parseCaptureTime } from '../image/captureTime';
 
 const COORDINATES_PATTERN =
@@ -7,12 +8,7 @@ const COORDINATES_PATTERN =
 /** Parses an ISO 6709 position in decimal degrees, such as "+48.8577+002.2950+035.000/". */
 export function parseCoordinates(text) {
   const match = COORDINATES_PATTERN.exec(text);
-  const latitude = Number(match?.[1]);
-  const longitude = Number(match?.[2]);
-  const isValid = Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180;
-  return isValid && (latitude !== 0 || longitude !== 0)
-    ? { latitude, longitude }
-    : {};
+  return getCoordinates(Number(match?.[1]), Number(match?.[2]));
 }
 
 /** A time in UTC ("Z") is not the camera's local time, so it gives null. */

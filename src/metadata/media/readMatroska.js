@@ -1,63 +1,17 @@
 // MKV, MKA and WebM. music-metadata visits every cluster of a file that has no
 // duration or no index entry past the clusters, so it is given such a file without them.
-import { decodeUtf8 } from '../bytes';
+import { decodeUtf8, parseUnsigned } from '../bytes';
 import { MAX_TEXT_LENGTH } from '../limits';
 import { fillBlanks, tryParse } from '../values';
+import { ElementId, findElement, listElements } from './ebml';
 import { findFinalUnits } from './findFinalUnits';
 import { joinRanges } from './joinRanges';
 import { parseMedia } from './parseMedia';
 import { getStreamValues, getTagValues } from './resultValues';
 
-const ElementId = {
-  SEGMENT: 0x18538067,
-  SEEK_HEAD: 0x114d9b74,
-  SEEK_POSITION: 0x53ac,
-  INFO: 0x1549a966,
-  DURATION: 0x4489,
-  WRITING_APP: 0x5741,
-  TRACKS: 0x1654ae6b,
-  CLUSTER: 0x1f43b675,
-};
-const MAX_HEADER_BYTES = 12;
 // A cluster's ID and size, an optional CRC-32 element, and the ID of its timestamp.
 // eslint-disable-next-line no-control-regex
 const CLUSTER_START_PATTERN = /\x1fC\xb6u[^]{1,8}(?:\xbf\x84[^]{4})?\xe7/g;
-
-const parseUnsigned = (bytes, initialValue = 0) =>
-  bytes.reduce((value, byte) => value * 256 + byte, initialValue);
-
-/** An EBML variable-size integer has one byte more than its first byte has leading zero bits. */
-const getVariableLength = firstByte => Math.clz32(firstByte) - 23;
-
-/** Lists the elements inside `parent`, up to and including the first of `stopId`. */
-async function listElements(rangeReader, parent, stopId) {
-  const elements = [];
-  let start = parent.contentStart;
-  while (start < parent.end && elements.at(-1)?.id !== stopId) {
-    const header = await rangeReader.readBytes(start, MAX_HEADER_BYTES);
-    const idLength = getVariableLength(header[0]);
-    const sizeLength = getVariableLength(header[idLength]);
-    if (idLength > 4 || sizeLength > 8) {
-      break;
-    }
-    const contentStart = start + idLength + sizeLength;
-    const size = parseUnsigned(
-      header.subarray(idLength + 1, idLength + sizeLength),
-      header[idLength] & (0xff >> sizeLength),
-    );
-    const end = Math.min(contentStart + size, parent.end);
-    const id = parseUnsigned(header.subarray(0, idLength));
-    const isTruncated = contentStart + size > parent.end;
-    elements.push({ id, start, contentStart, end, isTruncated });
-    start = end;
-  }
-  return elements;
-}
-
-async function findElement(rangeReader, parent, id) {
-  const elements = await listElements(rangeReader, parent, id);
-  return elements.find(element => element.id === id);
-}
 
 function readContent(rangeReader, { contentStart, end }) {
   const length = Math.min(end - contentStart, MAX_TEXT_LENGTH);
@@ -140,7 +94,7 @@ async function omitClusters(rangeReader, layout) {
   ]);
 }
 
-export async function readMatroska(rangeReader, metadata) {
+export async function readMatroska(rangeReader, metadata, { isTruncated }) {
   const layout = await tryParse(() => readLayout(rangeReader));
   const result = await parseMedia(
     layout === undefined
@@ -149,7 +103,8 @@ export async function readMatroska(rangeReader, metadata) {
   );
   const streamValues = getStreamValues(result);
   const isVideo = result.format.hasVideo;
-  if (layout !== undefined && !isVideo && result.tracks.length === 1) {
+  const isSingleAudioTrack = !isVideo && result.tracks.length === 1;
+  if (layout !== undefined && isSingleAudioTrack && !isTruncated) {
     const clusterBits = (rangeReader.sizeBytes - layout.headerEnd) * 8;
     streamValues.audioBitRate =
       clusterBits / streamValues.durationSeconds / 1000;

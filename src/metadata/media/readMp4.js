@@ -4,13 +4,14 @@ import { TrackType } from 'music-metadata';
 import { createDataView, decodeLatin1 } from '../bytes';
 import { fillBlanks, tryParse } from '../values';
 import { readAudioConfiguration } from './audioConfiguration';
-import { findDescendantBox, listBoxes } from './boxes';
+import { findDescendantBox, getRootBox, listBoxes } from './boxes';
 import { getCaptureValues } from './captureValues';
 import { getCodecName } from './codecNames';
 import { parseFragmentedMovie } from './fragments';
 import { joinRanges } from './joinRanges';
 import { parseMedia } from './parseMedia';
-import { getTagValues, getTrackValues, selectMainTrack } from './resultValues';
+import { getTagValues, getTrackValues } from './resultValues';
+import { omitUnusedTables } from './sampleTables';
 import { readUserData } from './userData';
 
 // A size of 0 means that a box extends to the end of its input.
@@ -22,6 +23,14 @@ const filterBoxes = (boxes, type) => boxes.filter(box => box.type === type);
 
 function parseMovie(rangeReader, parts) {
   return parseMedia(joinRanges(rangeReader, [MOVIE_HEADER, ...parts]));
+}
+
+async function parseMovieBoxes(rangeReader, boxes) {
+  const parts = [];
+  for (const box of boxes) {
+    parts.push(...(await omitUnusedTables(rangeReader, box)));
+  }
+  return parseMovie(rangeReader, parts);
 }
 
 async function parseEachTag(rangeReader, { contentStart, end }) {
@@ -50,7 +59,9 @@ async function parseEachTrackAndTag(rangeReader, movieChildren) {
   const headerBoxes = filterBoxes(movieChildren, 'mvhd');
   const results = [await parseMovie(rangeReader, headerBoxes)];
   for (const trackBox of filterBoxes(movieChildren, 'trak')) {
-    results.push(await parseMovie(rangeReader, [...headerBoxes, trackBox]));
+    results.push(
+      await parseMovieBoxes(rangeReader, [...headerBoxes, trackBox]),
+    );
   }
   const metadataBoxes = filterBoxes(movieChildren, 'meta');
   for (const box of filterBoxes(movieChildren, 'udta')) {
@@ -71,25 +82,28 @@ async function readTrackId(rangeReader, trackBox) {
   return createDataView(bytes).getUint32(bytes[0] === 1 ? 20 : 12);
 }
 
-async function readMainAudioConfiguration(rangeReader, movieChildren, tracks) {
-  const audioTrack = selectMainTrack(
-    tracks.filter(({ type }) => type === TrackType.audio),
-  );
-  for (const trackBox of audioTrack ? filterBoxes(movieChildren, 'trak') : []) {
-    if ((await readTrackId(rangeReader, trackBox)) === audioTrack.id) {
-      return readAudioConfiguration(
-        rangeReader,
-        trackBox,
-        getCodecName(audioTrack),
-      );
-    }
+/** Replaces the sample entry's values by the codec configuration's, if `trackBox` is among the audio `tracks`. */
+async function applyAudioConfiguration(rangeReader, trackBox, tracks) {
+  const trackId = await readTrackId(rangeReader, trackBox);
+  const track = tracks.find(({ id }) => id === trackId);
+  if (track?.type !== TrackType.audio) {
+    return;
   }
-  return {};
+  const { codecName, audioSampleRate, audioChannelCount } =
+    await readAudioConfiguration(rangeReader, trackBox, getCodecName(track));
+  track.codecName = codecName ?? track.codecName;
+  track.audio = {
+    samplingFrequency: audioSampleRate || track.audio?.samplingFrequency,
+    channels: audioChannelCount || track.audio?.channels,
+  };
 }
 
 export async function readMp4(rangeReader, metadata) {
-  const file = { contentStart: 0, end: rangeReader.sizeBytes };
-  const movieBox = await findDescendantBox(rangeReader, file, ['moov']);
+  const movieBox = await findDescendantBox(
+    rangeReader,
+    getRootBox(rangeReader),
+    ['moov'],
+  );
   if (movieBox === undefined) {
     return;
   }
@@ -97,7 +111,7 @@ export async function readMp4(rangeReader, metadata) {
   const isFragmented = movieChildren.some(box => box.type === 'mvex');
   const wholeResult = isFragmented
     ? await parseFragmentedMovie(rangeReader, movieBox)
-    : await parseMovie(rangeReader, movieChildren);
+    : await parseMovieBoxes(rangeReader, movieChildren);
   const results = wholeResult?.isComplete
     ? [wholeResult]
     : await parseEachTrackAndTag(rangeReader, movieChildren);
@@ -109,12 +123,9 @@ export async function readMp4(rangeReader, metadata) {
     });
   }
   const tracks = results.flatMap(result => result.tracks);
-  await tryParse(async () =>
-    fillBlanks(
-      metadata,
-      await readMainAudioConfiguration(rangeReader, movieChildren, tracks),
-    ),
-  );
+  for (const box of filterBoxes(movieChildren, 'trak')) {
+    await tryParse(() => applyAudioConfiguration(rangeReader, box, tracks));
+  }
   fillBlanks(metadata, getTrackValues(tracks));
   for (const result of results) {
     fillBlanks(metadata, getTagValues(result, tracks));

@@ -26,7 +26,7 @@ function isMotionVideo({ type, codecName, video }) {
   );
 }
 
-export function selectMainTrack(tracks) {
+function selectMainTrack(tracks) {
   const isPlayed = track =>
     track.flagEnabled !== false && track.flagDefault !== false;
   return tracks.find(isPlayed) ?? tracks[0];
