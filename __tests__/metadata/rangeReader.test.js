@@ -35,6 +35,12 @@ test('returns the bytes of any sequence of ranges', async () => {
   await fc.assert(property, { seed: 1 });
 });
 
+test('splits a long range into reads of 256 KiB', async () => {
+  const { reader, reads } = openFile(10 * MEBIBYTE);
+  expect(await reader.readBytes(0, MEBIBYTE)).toHaveLength(MEBIBYTE);
+  expect(reads.map(read => read.length)).toEqual(Array(4).fill(MEBIBYTE / 4));
+});
+
 test('reads no byte twice', async () => {
   const property = fc.asyncProperty(rangesArbitrary, async ranges => {
     const { reader, reads } = openFile(CONTENT.length);

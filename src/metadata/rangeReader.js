@@ -5,7 +5,8 @@ import { MAX_READ_BYTES, MAX_READ_COUNT, MAX_TIME_SLICE_COUNT } from './limits';
 
 // On a phone, decoding 16 KB costs about as much as the call that reads it.
 const MIN_READ_BYTES = 16 * 1024;
-const MAX_READ_AHEAD_BYTES = 256 * 1024;
+// That decoding cannot be interrupted, so a longer range takes several reads.
+const MAX_SEGMENT_BYTES = 256 * 1024;
 
 function checkLimit(name, value, limit) {
   if (value > limit) {
@@ -14,6 +15,10 @@ function checkLimit(name, value, limit) {
       `readBytes: ${name} ${value} exceeds the limit ${limit}`,
     );
   }
+}
+
+function sliceSegment(segment, start, end) {
+  return segment.bytes.subarray(start - segment.start, end - segment.start);
 }
 
 /**
@@ -51,9 +56,10 @@ export function createRangeReader({ fileSystem, uri, sizeBytes, signal }) {
     }
     const isSequential = offset === gapStart && offset > 0;
     readAheadBytes = isSequential
-      ? Math.min(readAheadBytes * 2, MAX_READ_AHEAD_BYTES)
+      ? Math.min(readAheadBytes * 2, MAX_SEGMENT_BYTES)
       : MIN_READ_BYTES;
-    const readAheadEnd = Math.max(requestEnd, offset + readAheadBytes);
+    const length = Math.max(requestEnd - offset, readAheadBytes);
+    const readAheadEnd = offset + Math.min(length, MAX_SEGMENT_BYTES);
     const end = gapEnd - readAheadEnd < MIN_READ_BYTES ? gapEnd : readAheadEnd;
     // Parsers move backwards from a trailer, so a short range grows that way.
     const start = Math.max(gapStart, Math.min(offset, end - MIN_READ_BYTES));
@@ -103,14 +109,16 @@ export function createRangeReader({ fileSystem, uri, sizeBytes, signal }) {
       await timeSlicer.yieldControl();
     }
     const end = Math.min(offset + length, sizeBytes);
+    const firstSegment = findSegment(offset);
+    if (firstSegment !== null && end <= firstSegment.end) {
+      return sliceSegment(firstSegment, offset, end);
+    }
     checkLimit('length', end - offset, MAX_READ_BYTES);
     const chunks = [];
     for (let position = offset; position < end;) {
       const segment =
         findSegment(position) ?? (await loadSegment(planRead(position, end)));
-      chunks.push(
-        segment.bytes.subarray(position - segment.start, end - segment.start),
-      );
+      chunks.push(sliceSegment(segment, position, end));
       position = segment.end;
     }
     return concatenateBytes(chunks);

@@ -1,7 +1,7 @@
 import { measureFileSize } from './fileSize';
 import { detectFormat, SIGNATURE_BYTES } from './formats';
 import { createRangeReader } from './rangeReader';
-import { fillBlanks, tryParse } from './values';
+import { tryParse } from './values';
 
 /** Each reader and its libraries are evaluated on first use, not at start-up. */
 function loadReader(format) {
@@ -39,13 +39,11 @@ export async function readMetadata({
   });
   const leadingBytes = await rangeReader.readBytes(0, SIGNATURE_BYTES);
   const format = leadingBytes.length > 0 && detectFormat(leadingBytes, name);
-  const values = {};
+  const metadata = {};
   if (format) {
     const readFormat = loadReader(format);
-    await tryParse(() => readFormat(rangeReader, values, { name, format }));
+    await tryParse(() => readFormat(rangeReader, metadata, { name, format }));
   }
   rangeReader.throwIfFailed();
-  const metadata = {};
-  fillBlanks(metadata, values);
   return metadata;
 }

@@ -18,13 +18,14 @@ function normalizeText(value) {
 }
 
 function normalizeNumber(value, { key, type }) {
-  const decimalCount =
-    type === 'int' ? 0 : (DECIMAL_COUNTS[key] ?? DEFAULT_DECIMAL_COUNT);
   if (!Number.isFinite(value) || Math.abs(value) > Number.MAX_SAFE_INTEGER) {
     return null;
   }
+  const decimalCount =
+    type === 'int' ? 0 : (DECIMAL_COUNTS[key] ?? DEFAULT_DECIMAL_COUNT);
   // Adding 0 turns -0 into 0.
-  const rounded = Number(value.toFixed(decimalCount)) + 0;
+  const rounded =
+    (Number.isInteger(value) ? value : Number(value.toFixed(decimalCount))) + 0;
   return rounded > 0 || SIGNED_COLUMN_KEYS.includes(key) ? rounded : null;
 }
 
