@@ -62,6 +62,54 @@ test('the name column stays in view while the table scrolls sideways', async () 
   expect(await name.boundingBox()).toEqual(initialBox);
 });
 
+test('the table recovers when columns are hidden while it is scrolled sideways', async () => {
+  const page = await openAppPage({ reducedMotion: 'reduce' });
+  await app.createLisbonCatalogue(page, { preset: 'All' });
+  const name = getTableRow(page, 'IMG_2041.jpg').getByText('IMG_2041', {
+    exact: true,
+  });
+  const initialBox = await name.boundingBox();
+  await page.getByTestId('table').evaluate(table => (table.scrollLeft = 3000));
+
+  await app.tapButton(page, 'Columns');
+  await app.tapRadio(page, 'Basic');
+  await app.goBack(page);
+  await app.getControl(page, 'button', 'Rescan').tap({ trial: true });
+
+  expect(await name.boundingBox()).toEqual(initialBox);
+});
+
+test('a double tap on Scan does not reach Cancel', async () => {
+  const page = await openAppPage({ conditions: { latencyMs: 300 } });
+  await app.pickDirectory(page, 'Pictures/Garden');
+  const scanButton = app.getControl(page, 'button', 'Scan');
+  await scanButton.tap({ trial: true });
+  const { x, y, width } = await scanButton.boundingBox();
+
+  await Promise.all([
+    page.touchscreen.tap(x + width / 2, y + 10),
+    page
+      .waitForTimeout(150)
+      .then(() => page.touchscreen.tap(x + width / 2, y + 10)),
+  ]);
+  await app.waitForCatalogue(page);
+
+  expect(await page.getByText('Partial list').count()).toBe(0);
+});
+
+test('sorting goes back to the first row', async () => {
+  const page = await openAppPage();
+  await app.createLisbonCatalogue(page);
+  const rows = page.getByTestId('table-rows');
+  await getTableRow(page, 'VID_2060.mp4').waitFor();
+  await rows.evaluate(list => (list.scrollTop = 208));
+
+  await app.tapButton(page, 'Sort by Size');
+  await app.getControl(page, 'button', 'Sort by Size, now ascending').waitFor();
+
+  expect(await rows.evaluate(list => list.scrollTop)).toBe(0);
+});
+
 test('the scroll position survives a visit to the row editor', async () => {
   const page = await openAppPage({ reducedMotion: 'reduce' });
   await app.createLisbonCatalogue(page);

@@ -172,6 +172,19 @@ describe('frame page', () => {
     expect(await getWindowSize(appFrame)).toEqual([390, 844]);
   });
 
+  test('passes clicks to the app when a short window scales the frame', async () => {
+    const { appFrame } = await openFramePage({
+      ...DESKTOP,
+      viewport: { width: 1280, height: 720 },
+    });
+    await appFrame.getByRole('button', { name: 'Settings' }).click();
+    expect(
+      await appFrame
+        .getByRole('heading', { name: 'Date format' })
+        .textContent(),
+    ).toBe('Date format');
+  });
+
   test('resizes the app for another device', async () => {
     const { page, appFrame } = await openFramePage(DESKTOP);
     await page.getByRole('radio', { name: 'Tablet' }).check();

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { getSourcePath } from '../../test/appFixtures';
+import { getSourcePath, SOURCE_PATH } from '../../test/appFixtures';
 import { createDirectorySource } from '../../test/fakes/fakeServices';
 import { readCsvRecords } from '../../test/readExport';
 import {
@@ -189,9 +189,18 @@ describe('Check a copy', () => {
     expect(getHeading('1 file needs a look')).toBeOnTheScreen();
   });
 
-  test('never compares the originals with themselves', async () => {
+  test('a list without hashes offers to compute them instead of checking the originals', async () => {
     await renderVerification({});
-    await pressButton('Check the original files');
+    await pressButton('Compute hashes');
+    await runListAction('Check a copy');
+
+    expect(getButton('Check the original files')).toBeOnTheScreen();
+  });
+
+  test('never compares the originals with themselves', async () => {
+    const { device } = await renderVerification({});
+    device.pickedSource = createDirectorySource(SOURCE_PATH);
+    await pickCopy();
 
     expect(getHeading('The check is incomplete')).toBeOnTheScreen();
     expect(getRadio('Not checked 3')).toBeChecked();

@@ -68,6 +68,14 @@ describe('options', () => {
     expect(getHeading('x'.repeat(80))).toBeOnTheScreen();
   });
 
+  test('leaving the Checksums preset turns hashes off again', async () => {
+    await renderNewList(THREE_FILES);
+    await selectRadio('Checksums');
+    await selectRadio('Basic');
+
+    expect(isSwitchOn('Include hashes')).toBe(false);
+  });
+
   test('the Checksums preset turns hashes on', async () => {
     await renderNewList(THREE_FILES);
     await selectRadio('Checksums');

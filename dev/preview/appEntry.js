@@ -5,12 +5,14 @@ import { createBrowserServices } from '../fakes/browserServices';
 import { clearDatabases, waitForStoreWrites } from '../fakes/databases';
 import { createConditionStore, setConditions } from './conditions';
 import { applyDisplayConditions, simulateFontScale } from './display';
+import { simulateTouchScreen } from './touchScreen';
 
 async function startApp() {
   const conditionStore = createConditionStore();
   applyDisplayConditions(conditionStore.getState());
   simulateFontScale(conditionStore.getState().fontScale);
   conditionStore.subscribe(applyDisplayConditions);
+  simulateTouchScreen();
 
   const [services] = await Promise.all([
     createBrowserServices(conditionStore),

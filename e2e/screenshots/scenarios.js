@@ -14,13 +14,8 @@ const SCENARIOS = [
   ...require('./variantScenarios'),
 ];
 
-/** Lets transitions end and thumbnails load, and clears the focus tint that a tap leaves in a browser. */
+/** Lets transitions end and thumbnails load. */
 async function waitUntilSettled(page) {
-  await page.evaluate(() => {
-    if (!document.activeElement.matches('input, textarea')) {
-      document.activeElement.blur();
-    }
-  });
   await page.waitForTimeout(SETTLE_DELAY_MS);
 }
 

@@ -18,9 +18,13 @@ export function CatalogueViewProvider({ children }) {
   // A keystroke renders only the search field. The rows follow in a render that the next keystroke can interrupt.
   const searchText = useDeferredValue(typedSearchText);
 
+  const appliedFilter = useMemo(
+    () => ({ ...chipFilter, searchText }),
+    [chipFilter, searchText],
+  );
   const view = useMemo(
     () => ({
-      filter: { ...chipFilter, searchText },
+      filter: appliedFilter,
       duplicates,
       setDuplicates,
       setSearchText,
@@ -31,7 +35,7 @@ export function CatalogueViewProvider({ children }) {
         setDuplicates(null);
       },
     }),
-    [chipFilter, searchText, duplicates],
+    [appliedFilter, duplicates],
   );
 
   return (
@@ -52,6 +56,29 @@ export function useTypedSearchText() {
   return useContext(TypedSearchTextContext);
 }
 
+function omitRemovedEntries(duplicates, removedKeys) {
+  const groups = duplicates.groups
+    .map(group => ({
+      ...group,
+      entries: group.entries.filter(({ key }) => !removedKeys.has(key)),
+    }))
+    .filter(group => group.entries.length > 1);
+  const wastedBytes = groups.reduce(
+    (sum, group) => sum + group.sizeBytes * (group.entries.length - 1),
+    0,
+  );
+  return { ...duplicates, groups, wastedBytes };
+}
+
+/** The Duplicates filter's result without the rows removed since the search, or null while the filter is off. */
+export function useRemainingDuplicates(removedKeys) {
+  const { duplicates } = useCatalogueView();
+  return useMemo(
+    () => duplicates && omitRemovedEntries(duplicates, removedKeys),
+    [duplicates, removedKeys],
+  );
+}
+
 function getDuplicateEntries(entries, duplicates) {
   const entriesByKey = new Map(entries.map(entry => [entry.key, entry]));
   return duplicates.groups.flatMap(group =>
@@ -61,7 +88,8 @@ function getDuplicateEntries(entries, duplicates) {
 
 /** Returns the entries that pass the filters, in screen order.  */
 export function useShownEntries(content, sort) {
-  const { filter, duplicates } = useCatalogueView();
+  const { filter } = useCatalogueView();
+  const duplicates = useRemainingDuplicates(content.removedKeys);
   return useMemo(() => {
     const entries = queryEntries(content, filter, sort);
     return duplicates === null

@@ -7,7 +7,8 @@ import { createDirectorySource } from '../fakes/fakeServices';
 const START_TIME = Date.UTC(2026, 8, 20, 12);
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const FLUSH_STEP_COUNT = 5;
-const FLUSH_STEP_MS = 60;
+// Together the steps outlast the double tap guard, as a deliberate second tap does.
+const FLUSH_STEP_MS = 200;
 
 // The clock is fake, so no result depends on the speed of the machine.
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });

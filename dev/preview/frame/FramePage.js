@@ -39,7 +39,12 @@ function getScreenStyle({ width, height, cornerRadius }, windowSize) {
     (windowSize.width - PANEL_WIDTH - STAGE_MARGIN) / width,
     (windowSize.height - STAGE_MARGIN) / height,
   );
-  return { width, height, borderRadius: cornerRadius, scale: String(scale) };
+  return {
+    width,
+    height,
+    borderRadius: cornerRadius,
+    transform: `scale(${scale})`,
+  };
 }
 
 export function FramePage() {

@@ -25,7 +25,7 @@ body {
   align-items: center;
   justify-content: center;
   min-width: 0;
-  overflow: hidden;
+  overflow: clip;
   background: radial-gradient(
     circle at 50% 40%,
     light-dark(#f4f8fd, #1d3050),

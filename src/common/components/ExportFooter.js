@@ -3,6 +3,7 @@ import { useApp } from '../AppContext';
 import { useProgressAnnouncement } from '../hooks/useProgressAnnouncement';
 import { createStylesHook, layoutStyles, radius, spacing } from '../theme';
 import { Button } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Notice } from './Notice';
 import { ProgressView } from './ProgressView';
 import { Caption, Text } from './Text';
@@ -33,12 +34,14 @@ function ExportProgress({ task }) {
           <View style={[styles.bar, { width: `${fraction * 100}%` }]} />
         </View>
       </ProgressView>
-      <Button
-        variant="secondary"
-        label={strings.common.cancel}
-        disabled={task.isCancelling}
-        onPress={task.cancelTask}
-      />
+      <DoubleTapGuard>
+        <Button
+          variant="secondary"
+          label={strings.common.cancel}
+          disabled={task.isCancelling}
+          onPress={task.cancelTask}
+        />
+      </DoubleTapGuard>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { Switch as MaterialSwitch } from '@react-native-material/core';
-import { StyleSheet, View } from 'react-native';
+import { Pressable as NativePressable, StyleSheet, View } from 'react-native';
 import { spacing, useColors } from '../theme';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
@@ -13,14 +13,22 @@ export function ListRow({
   detail,
   detailLineCount,
   trailing,
+  onPressText,
   style,
   ...containerProps
 }) {
   const Container = containerProps.onPress ? Pressable : View;
+  const TextContainer = onPressText ? NativePressable : View;
+  // Screen readers and keyboards use the trailing control itself.
+  const textProps = onPressText && {
+    accessible: false,
+    tabIndex: -1,
+    onPress: onPressText,
+  };
   return (
     <Container style={[styles.row, style]} {...containerProps}>
       {leading}
-      <View style={styles.texts}>
+      <TextContainer style={styles.texts} {...textProps}>
         {typeof title === 'string' ? (
           <Text variant="bodyStrong" color={titleColor}>
             {title}
@@ -31,7 +39,7 @@ export function ListRow({
         {detail ? (
           <Caption numberOfLines={detailLineCount}>{detail}</Caption>
         ) : null}
-      </View>
+      </TextContainer>
       {trailing}
     </Container>
   );
@@ -83,6 +91,7 @@ export function SwitchRow({ value, onValueChange, disabled, ...rowProps }) {
   const colors = useColors();
   return (
     <ListRow
+      onPressText={disabled ? undefined : () => onValueChange(!value)}
       trailing={
         <MaterialSwitch
           // Switch does not translate aria-label for the native view.

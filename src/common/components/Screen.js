@@ -10,6 +10,7 @@ import {
   spacing,
 } from '../theme';
 import { IconButton } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Text } from './Text';
 import { ToastOutlet } from './Toast';
 
@@ -101,7 +102,9 @@ export function Screen({
           { paddingBottom: insets.bottom },
         ]}
       >
-        {footer && <View style={styles.footerContent}>{footer}</View>}
+        {footer && (
+          <DoubleTapGuard style={styles.footerContent}>{footer}</DoubleTapGuard>
+        )}
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useApp } from '../AppContext';
+import { useIsLandscapePhone } from '../hooks/useIsLandscapePhone';
 import { layoutStyles, spacing } from '../theme';
 import { Button, IconButton } from './Button';
 import { useShowSheet } from './SheetProvider';
@@ -9,36 +10,40 @@ import { Caption, Text } from './Text';
 /** The content of a bottom sheet: a title row, a scrolling body and a fixed footer. */
 export function Sheet({ title, subtitle, leading, footer, onClose, children }) {
   const { strings } = useApp();
+  // In landscape the keyboard leaves no room for a fixed title and footer.
+  const isFixed = !useIsLandscapePhone();
+  const header = (
+    <View style={styles.header}>
+      {leading}
+      <View style={layoutStyles.fill}>
+        <Text
+          role="heading"
+          variant="heading"
+          color="heading"
+          numberOfLines={3}
+        >
+          {title}
+        </Text>
+        {subtitle ? <Caption>{subtitle}</Caption> : null}
+      </View>
+      <IconButton
+        icon="close"
+        color="secondaryText"
+        label={strings.common.dismiss}
+        onPress={() => onClose()}
+      />
+    </View>
+  );
+  const footerView = footer && <View style={styles.footer}>{footer}</View>;
   return (
     <>
-      <View style={styles.header}>
-        {leading}
-        <View style={layoutStyles.fill}>
-          <Text
-            role="heading"
-            variant="heading"
-            color="heading"
-            numberOfLines={3}
-          >
-            {title}
-          </Text>
-          {subtitle ? <Caption>{subtitle}</Caption> : null}
-        </View>
-        <IconButton
-          icon="close"
-          color="secondaryText"
-          label={strings.common.dismiss}
-          onPress={() => onClose()}
-        />
-      </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.body}
-        contentContainerStyle={styles.bodyContent}
-      >
-        {children}
+      {isFixed && header}
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.body}>
+        {!isFixed && header}
+        <View style={styles.bodyContent}>{children}</View>
+        {!isFixed && footerView}
       </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {isFixed && footerView}
     </>
   );
 }

@@ -28,6 +28,7 @@ import {
   radius,
   spacing,
 } from '../theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 const ENTER_DURATION_MS = 200;
 const ENTER_DISTANCE = 80;
@@ -78,26 +79,28 @@ function SheetOverlay({ onDismiss, children }) {
       onAccessibilityEscape={onDismiss}
       style={[StyleSheet.absoluteFill, { opacity: progress }]}
     >
-      <Pressable
-        role="button"
-        aria-label={strings.common.close}
-        style={styles.scrim}
-        onPress={onDismiss}
-      />
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.frame, { paddingTop: insets.top + spacing.xl }]}
-      >
-        <Animated.View
-          style={[
-            styles.sheet,
-            { paddingBottom: insets.bottom, transform: [{ translateY }] },
-          ]}
+      <DoubleTapGuard style={layoutStyles.fill}>
+        <Pressable
+          role="button"
+          aria-label={strings.common.close}
+          style={styles.scrim}
+          onPress={onDismiss}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.frame, { paddingTop: insets.top + spacing.xl }]}
         >
-          {children}
-        </Animated.View>
-      </KeyboardAvoidingView>
+          <Animated.View
+            style={[
+              styles.sheet,
+              { paddingBottom: insets.bottom, transform: [{ translateY }] },
+            ]}
+          >
+            {children}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </DoubleTapGuard>
     </Animated.View>
   );
 }

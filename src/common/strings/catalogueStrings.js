@@ -33,7 +33,7 @@ export function createCatalogueStrings({
       pickAgainPrompt: {
         title: 'Pick the files again',
         message:
-          'Access to these files was temporary. Pick them again to rescan; your edits are kept.',
+          'Access to these files was temporary. Pick them again to scan them. Files with the same name and size keep their edits.',
         confirmLabel: 'Pick files',
       },
       formatShown: (shownCount, totalCount) =>
@@ -48,6 +48,8 @@ export function createCatalogueStrings({
         message:
           'Their content changed although their size and date did not. The list keeps the earlier hashes until you accept the new ones.',
       },
+      include: 'Include them',
+      onlyDirectories: 'The files are all in subfolders.',
       limitReached: `The scan stopped at the limit of ${formatInteger(ENTRY_LIMIT)} rows.`,
       limitSheet: {
         title: 'Folders not finished',

@@ -91,6 +91,7 @@ export function createEditingStrings({
       moveFirst: 'Move to the top',
       moveLast: 'Move to the bottom',
       moveUp: 'Move up',
+      nameHidden: 'In the table, but not exported',
       noValues: 'No values in this list',
       notComputed: 'Not computed yet',
       presets: {

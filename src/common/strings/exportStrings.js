@@ -5,8 +5,11 @@ export function createExportStrings({ formatCount, formatInteger }) {
     export: {
       title: 'Export',
       cancelled: 'Nothing was saved.',
+      checksumAdvice:
+        'Run “sha256sum -c” on this file in the source folder. Folders have no checksum.',
       csvAdvice:
         'To open the list in Excel, the Excel format is safer: it keeps leading zeros and dates exact.',
+      emptyList: 'This list has no rows to export.',
       format: 'Format',
       formats: {
         xlsx: { title: 'Excel', detail: '.xlsx workbook' },
@@ -23,6 +26,8 @@ export function createExportStrings({ formatCount, formatInteger }) {
       },
       pictures: 'Pictures',
       preview: 'Preview',
+      repeatedPaths:
+        'Some picked files share a name, so no single folder can match every checksum.',
       rows: 'Rows',
       share: 'Share',
       sourceUnreachable:
@@ -39,6 +44,8 @@ export function createExportStrings({ formatCount, formatInteger }) {
       formatAllScope: count => `All (${formatInteger(count)})`,
       formatFailure: errorCode =>
         `The export failed. ${getErrorMessage(errorCode)}`,
+      formatHashConflicts: count =>
+        `${formatCount(count, 'file')} may be damaged. The export has the hashes from before the change.`,
       formatImageCount: count =>
         count === 0
           ? 'No images in these rows'

@@ -1,3 +1,5 @@
+import { KIND_LABELS } from '../../catalogue/kinds';
+
 const PHASE_VERBS = {
   listing: 'Looking through',
   reading: 'Reading',
@@ -82,6 +84,10 @@ export function createScanStrings({ formatCount, formatInteger }) {
       missingTitle: 'No longer found',
       notApplied: 'The list was left as it is.',
       unchanged: 'The list is up to date.',
+      formatNoneAdded: kindFilter =>
+        kindFilter === 'all'
+          ? 'No rows added: the list already has them.'
+          : `No rows added. This list takes only new files of the kind ${KIND_LABELS[kindFilter]}.`,
       formatAdded: count => `${formatCount(count, 'row')} added`,
     },
   };

@@ -102,6 +102,9 @@ export function createVerificationStrings({
       title: 'Check a copy',
       cancelNote: 'Files checked so far are reported.',
       checkOwnSource: 'Check the original files',
+      computeHashes: 'Compute hashes',
+      computeHashesNote:
+        'With hashes in the list, you can also check the original files for damage later.',
       exportReport: 'Export report',
       failedTitle: 'The folder could not be checked',
       filterLabel: 'Results to show',
@@ -110,8 +113,7 @@ export function createVerificationStrings({
         message:
           'FileTally compares a folder with this list, byte for byte, and shows what is changed, moved or missing.',
       },
-      ownSourceNote:
-        'Checking the originals finds damage since the scan. It needs a list with hashes.',
+      ownSourceNote: 'Checking the originals finds damage since the scan.',
       phases: {
         listing: 'Looking through the copy',
         hashing: 'Comparing files',

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getTotalSize } from '../../catalogue/summary';
 import { useApp } from '../../common/AppContext';
+import { useCatalogueView } from '../../common/CatalogueViewContext';
 import { IconButton } from '../../common/components/Button';
 import { Notice } from '../../common/components/Notice';
 import { Sheet } from '../../common/components/Sheet';
@@ -53,6 +54,7 @@ export function CatalogueControls({
   const showSheet = useShowSheet();
   const { width, height } = useWindowDimensions();
   const fontScale = useFontScale();
+  const { filter, duplicates } = useCatalogueView();
   const notices = useNotices(catalogue, content, scanActions);
   const totalSize = useMemo(
     () =>
@@ -118,6 +120,7 @@ export function CatalogueControls({
         <IconButton
           icon="sort-variant"
           label={strings.sort.title}
+          disabled={duplicates !== null}
           onPress={chooseSort}
         />
         <IconButton
@@ -127,6 +130,7 @@ export function CatalogueControls({
               ? strings.catalogue.showTable
               : strings.catalogue.showTiles
           }
+          disabled={duplicates !== null || filter.hasWarning}
           onPress={() => onViewModeChange(isTileView ? 'table' : 'tiles')}
         />
       </View>

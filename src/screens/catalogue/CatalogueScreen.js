@@ -61,7 +61,7 @@ export function CatalogueScreen({ navigation, route }) {
     );
   }
   return (
-    <Screen title={catalogue.name} subtitle={catalogue.sourceLabel}>
+    <Screen title={catalogue.name}>
       {error === null ? (
         <BusyIndicator label={strings.catalogue.opening} />
       ) : (

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useApp } from '../../common/AppContext';
-import { useCatalogueView } from '../../common/CatalogueViewContext';
+import { useRemainingDuplicates } from '../../common/CatalogueViewContext';
 import { getEntryName } from '../../common/cellText';
 import { CardSegment, SectionTitle } from '../../common/components/Card';
 import { FileName } from '../../common/components/FileName';
@@ -10,9 +10,11 @@ import { Notice } from '../../common/components/Notice';
 import { Thumbnail } from '../../common/components/Thumbnail';
 import { layoutStyles, spacing } from '../../common/theme';
 import { getEntryAccessibility } from './entryAccessibility';
+import { useScrollReset } from './useScrollReset';
 
 /** Each of `groups` is `{ title, entries }` and is drawn as one card. */
 function GroupedEntryList({
+  catalogue,
   groups,
   getDetail,
   header,
@@ -21,6 +23,7 @@ function GroupedEntryList({
   selectedKeys,
   onPressEntry,
 }) {
+  const listRef = useScrollReset(catalogue.sort);
   const items = useMemo(
     () =>
       groups.flatMap(group =>
@@ -67,6 +70,7 @@ function GroupedEntryList({
 
   return (
     <FlatList
+      ref={listRef}
       data={items}
       keyExtractor={item => item.entry.key}
       renderItem={renderItem}
@@ -93,9 +97,9 @@ export function WarningList({ entries, ...listProps }) {
   );
 }
 
-export function DuplicateList({ entries, ...listProps }) {
+export function DuplicateList({ entries, removedKeys, ...listProps }) {
   const { strings } = useApp();
-  const { duplicates } = useCatalogueView();
+  const duplicates = useRemainingDuplicates(removedKeys);
   const groups = useMemo(() => {
     const shownKeys = new Set(entries.map(entry => entry.key));
     return duplicates.groups.map(group => ({

@@ -16,5 +16,5 @@ export function getMarkLabels(entry, entryEdits, strings) {
   return [
     entry.errorCode !== null && strings.rowEditor.unreadable,
     entryEdits !== undefined && strings.rowEditor.edited,
-  ];
+  ].filter(Boolean);
 }

@@ -49,16 +49,14 @@ export function NoRowsState({ catalogue, content, scanActions }) {
         <Button
           variant="secondary"
           label={strings.newCatalogue.includeSubdirectories}
-          onPress={() =>
-            scanActions.rescanWith({ includeSubdirectories: true })
-          }
+          onPress={scanActions.includeSubdirectories}
         />
       )}
       {hasKindFilter ? (
         <Button
           variant="secondary"
           label={text.listAllKinds}
-          onPress={() => scanActions.rescanWith({ kindFilter: 'all' })}
+          onPress={scanActions.includeAllKinds}
         />
       ) : (
         <Button

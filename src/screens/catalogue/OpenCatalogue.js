@@ -8,13 +8,13 @@ import {
 } from '../../common/CatalogueViewContext';
 import { Screen } from '../../common/components/Screen';
 import { useRunAction } from '../../common/components/Toast';
+import { useScanActions } from '../../common/hooks/useScanActions';
 import { CatalogueControls } from './CatalogueControls';
 import { DuplicateList, WarningList } from './EntryLists';
 import { NoRowsState } from './NoRowsState';
 import { CatalogueTable } from './table/CatalogueTable';
 import { TileGrid } from './TileGrid';
 import { useDeleteMode } from './useDeleteMode';
-import { useScanActions } from './useScanActions';
 import { useScanReport } from './useScanReport';
 import { useScreenProps } from './useScreenProps';
 
@@ -50,7 +50,7 @@ export function OpenCatalogue({
     scanActions,
   });
   const EntryList = useEntryListComponent(catalogue.viewMode);
-  useScanReport(lastScan);
+  useScanReport(lastScan, catalogue.kindFilter);
 
   const updateCatalogue = useCallback(
     patch => runAction(() => actions.updateCatalogue(catalogueId, patch)),
@@ -86,6 +86,7 @@ export function OpenCatalogue({
           catalogue={catalogue}
           entries={entries}
           edits={content.edits}
+          removedKeys={content.removedKeys}
           thumbnailGroupId={thumbnailGroupId}
           selectedKeys={deleteMode.selectedKeys}
           onPressEntry={

@@ -17,6 +17,7 @@ import {
 } from '../../common/theme';
 import { getEntryAccessibility } from './entryAccessibility';
 import { EntryMarks, getMarkLabels } from './EntryMarks';
+import { useScrollReset } from './useScrollReset';
 
 const MIN_TILE_WIDTH = 104;
 const MIN_TABLET_TILE_WIDTH = 140;
@@ -85,6 +86,7 @@ const Tile = memo(function EntryTile({
 });
 
 export function TileGrid({
+  catalogue,
   entries,
   edits,
   thumbnailGroupId,
@@ -95,6 +97,7 @@ export function TileGrid({
   const dimensions = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const fontScale = useFontScale();
+  const listRef = useScrollReset(catalogue.sort);
   const isTablet =
     Math.min(dimensions.width, dimensions.height) >= MIN_TABLET_SIDE;
   const minTileWidth =
@@ -115,6 +118,7 @@ export function TileGrid({
     <FlatList
       // FlatList cannot change numColumns while mounted.
       key={columnCount}
+      ref={listRef}
       data={entries}
       numColumns={columnCount}
       keyExtractor={entry => entry.key}

@@ -31,6 +31,17 @@ export function useActionsSheet(catalogue, content, scanActions) {
       title: strings.catalogueActions.add[catalogue.sourceType],
       onPress: scanActions.addFiles,
     },
+    catalogue.sourceType === 'directory' &&
+      !catalogue.includeSubdirectories && {
+        icon: 'file-tree-outline',
+        title: strings.newCatalogue.includeSubdirectories,
+        onPress: scanActions.includeSubdirectories,
+      },
+    catalogue.kindFilter !== 'all' && {
+      icon: 'filter-off-outline',
+      title: strings.noRows.listAllKinds,
+      onPress: scanActions.includeAllKinds,
+    },
     {
       icon: 'pencil-outline',
       title: strings.catalogueActions.rename,

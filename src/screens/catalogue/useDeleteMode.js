@@ -39,6 +39,14 @@ export function useDeleteMode(catalogueId, shownEntries) {
     });
   }, []);
 
+  function toggleAll() {
+    const keys = new Set(markedKeys);
+    shownEntries.forEach(({ key }) =>
+      isAllSelected ? keys.delete(key) : keys.add(key),
+    );
+    setMarkedKeys(keys);
+  }
+
   function undoRemoval(entryKeys) {
     showToast(null);
     runAction(async () => {
@@ -71,10 +79,7 @@ export function useDeleteMode(catalogueId, shownEntries) {
     enter: () => setMarkedKeys(new Set()),
     exit,
     toggleEntry,
-    toggleAll: () =>
-      setMarkedKeys(
-        new Set(isAllSelected ? [] : shownEntries.map(entry => entry.key)),
-      ),
+    toggleAll,
     removeSelected,
   };
 }

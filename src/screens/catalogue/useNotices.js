@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useApp } from '../../common/AppContext';
 import { useCatalogueView } from '../../common/CatalogueViewContext';
 import { Button } from '../../common/components/Button';
@@ -25,7 +26,15 @@ export function useNotices(catalogue, content, scanActions) {
   const isShowingWarnings = filter.hasWarning;
   const text = strings.notices;
   const isPartial = catalogue.status === 'partial';
+  const hasOnlyDirectories =
+    catalogue.kindCounts.directory === catalogue.rowCount;
   const isAtLimit = isPartial && catalogue.partialReason === 'limit';
+
+  useEffect(() => {
+    if (isShowingWarnings && catalogue.warningCount === 0) {
+      updateFilter({ hasWarning: false });
+    }
+  }, [isShowingWarnings, catalogue.warningCount, updateFilter]);
 
   function showUnfinishedPaths() {
     const paths = catalogue.unfinishedPaths.map(
@@ -89,7 +98,7 @@ export function useNotices(catalogue, content, scanActions) {
           onPress: scanActions.continueScan,
         },
       },
-    (catalogue.warningCount > 0 || isShowingWarnings) && {
+    catalogue.warningCount > 0 && {
       tone: 'warning',
       message: text.formatWarnings(catalogue.warningCount),
       action: {
@@ -97,6 +106,15 @@ export function useNotices(catalogue, content, scanActions) {
         onPress: () => updateFilter({ hasWarning: !isShowingWarnings }),
       },
     },
+    hasOnlyDirectories &&
+      !catalogue.includeSubdirectories && {
+        tone: 'info',
+        message: text.onlyDirectories,
+        action: {
+          label: text.include,
+          onPress: scanActions.includeSubdirectories,
+        },
+      },
     catalogue.isLocationRedacted && {
       tone: 'info',
       message: text.locationRedacted,

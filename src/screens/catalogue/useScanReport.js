@@ -43,7 +43,7 @@ function ScanReportSheet({ lastScan, onClose }) {
 }
 
 /** Tells the user what a rescan changed. The notices cover first scans and failures. */
-export function useScanReport(lastScan) {
+export function useScanReport(lastScan, kindFilter) {
   const { strings } = useApp();
   const showSheet = useShowSheet();
   const showToast = useShowToast();
@@ -58,13 +58,22 @@ export function useScanReport(lastScan) {
       warningCount,
       hashConflictCount,
     } = lastScan;
+    // Rows added while a partial list is being finished are no news.
+    const isFinishingList = mode === 'continue' && lastScan.wasPartial;
     if (!lastScan.isApplied) {
       showToast({ tone: 'info', message: strings.scanReport.notApplied });
     } else if (mode === 'add') {
-      showToast({ message: strings.scanReport.formatAdded(addedCount) });
+      showToast(
+        addedCount > 0
+          ? { message: strings.scanReport.formatAdded(addedCount) }
+          : {
+              tone: 'info',
+              message: strings.scanReport.formatNoneAdded(kindFilter),
+            },
+      );
     } else if (
-      missingCount > 0 ||
-      (mode !== 'continue' && addedCount + changedCount > 0)
+      missingCount + changedCount > 0 ||
+      (addedCount > 0 && !isFinishingList)
     ) {
       showSheet(closeSheet => (
         <ScanReportSheet lastScan={lastScan} onClose={closeSheet} />

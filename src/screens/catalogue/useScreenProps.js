@@ -6,22 +6,32 @@ import { useIsLandscapePhone } from '../../common/hooks/useIsLandscapePhone';
 import { CatalogueToolbar, DeleteToolbar } from './CatalogueToolbar';
 import { useActionsSheet } from './useActionsSheet';
 
-function getDeleteModeProps(deleteMode, text) {
+function getDeleteModeProps(deleteMode, text, isLandscapePhone) {
   const selectedCount = deleteMode.selectedKeys.size;
   return {
     title: text.formatSelected(selectedCount),
     leading: (
       <HeaderButton icon="close" label={text.exit} onPress={deleteMode.exit} />
     ),
-    actionCount: 2,
+    actionCount: isLandscapePhone ? 5 : 2,
     actions: (
-      <TextButton
-        color="onHeader"
-        label={deleteMode.isAllSelected ? text.selectNone : text.selectAll}
-        onPress={deleteMode.toggleAll}
-      />
+      <>
+        <TextButton
+          color="onHeader"
+          label={deleteMode.isAllSelected ? text.selectNone : text.selectAll}
+          onPress={deleteMode.toggleAll}
+        />
+        {isLandscapePhone && (
+          <TextButton
+            color="onHeader"
+            label={text.formatRemove(selectedCount)}
+            disabled={selectedCount === 0}
+            onPress={deleteMode.removeSelected}
+          />
+        )}
+      </>
     ),
-    footer: (
+    footer: isLandscapePhone ? null : (
       <DeleteToolbar
         selectedCount={selectedCount}
         onRemove={deleteMode.removeSelected}
@@ -43,7 +53,7 @@ export function useScreenProps({
   const isLandscapePhone = useIsLandscapePhone();
   const showActionsSheet = useActionsSheet(catalogue, content, scanActions);
   if (deleteMode.isActive) {
-    return getDeleteModeProps(deleteMode, strings.deleteMode);
+    return getDeleteModeProps(deleteMode, strings.deleteMode, isLandscapePhone);
   }
 
   const createNavigator = routeName => () =>
@@ -82,7 +92,7 @@ export function useScreenProps({
 
   return {
     title: catalogue.name,
-    subtitle: catalogue.sourceLabel,
+    subtitle: catalogue.sourceLabel !== catalogue.name && catalogue.sourceLabel,
     actionCount: headerActions.length,
     actions: headerActions.map(action => (
       <HeaderButton key={action.label} {...action} />

@@ -22,15 +22,17 @@ import { Notice } from '../../common/components/Notice';
 import { Screen } from '../../common/components/Screen';
 import { useConfirm } from '../../common/components/Sheet';
 import { useRunAction } from '../../common/components/Toast';
+import { useScanActions } from '../../common/hooks/useScanActions';
 import { layoutStyles, spacing } from '../../common/theme';
 import { ColumnRow, DRAG_DELAY_MS } from './ColumnRow';
 
-export function ColumnsScreen({ navigation, route }) {
+export function ColumnsScreen({ route }) {
   const { catalogueId } = route.params;
   const { actions, strings, formatter } = useApp();
   const catalogue = useCatalogue(catalogueId);
   const content = useContent(catalogueId);
   const confirm = useConfirm();
+  const { computeHashes } = useScanActions(catalogue);
   const runAction = useRunAction();
   const sampleValues = useMemo(() => findSampleValues(content), [content]);
   const missingHashCount = useMemo(
@@ -54,8 +56,6 @@ export function ColumnsScreen({ navigation, route }) {
 
   const updateCatalogue = patch =>
     runAction(() => actions.updateCatalogue(catalogueId, patch));
-  const computeHashes = () =>
-    navigation.replace('Scanning', { catalogueId, mode: 'continue' });
 
   async function enableHashes(layout) {
     const isSaved = await updateCatalogue({ ...layout, includeHashes: true });
@@ -86,6 +86,9 @@ export function ColumnsScreen({ navigation, route }) {
   }
 
   function getSampleText(column) {
+    if (column.key === 'name' && hiddenColumns.includes('name')) {
+      return text.nameHidden;
+    }
     const value = sampleValues[column.key];
     if (value === undefined) {
       return column.group === 'hash' ? text.notComputed : text.noValues;

@@ -12,7 +12,7 @@ import { createCsvFormatter } from '../../export/csvWriter';
 
 const PREVIEW_ROW_COUNT = 3;
 const THUMBNAIL_SIZE = 40;
-const ISO_DATE_WIDTH = 228;
+const ISO_DATE_WIDTH = 256;
 
 export function ExportPreview({
   catalogueId,

@@ -15,6 +15,7 @@ import { ExportFooter } from '../../common/components/ExportFooter';
 import { Screen, ScrollBody } from '../../common/components/Screen';
 import { SegmentedControl } from '../../common/components/SegmentedControl';
 import { useConfirm } from '../../common/components/Sheet';
+import { Caption } from '../../common/components/Text';
 import { useRunAction } from '../../common/components/Toast';
 import { useExportJob } from '../../common/hooks/useExportJob';
 import { spacing } from '../../common/theme';
@@ -124,7 +125,9 @@ export function ExportScreen({ route }) {
       }
     >
       <ScrollBody>
-        <ExportNotices {...{ catalogue, entries, columns, hasThumbnails }} />
+        <ExportNotices
+          {...{ catalogue, entries, columns, isChecksumFile, hasThumbnails }}
+        />
         <View
           style={[
             styles.options,
@@ -157,6 +160,7 @@ export function ExportScreen({ route }) {
               onChange={updateOptions}
             />
           )}
+          {isChecksumFile && <Caption>{text.checksumAdvice}</Caption>}
           {format === 'csv' && (
             <DelimiterOptions
               value={settings.csvDelimiter}

@@ -140,7 +140,11 @@ const MORE_BUTTON_CLEARANCE = 52;
 
 const useStyles = createStylesHook(colors => ({
   swipeContainer: { borderRadius: radius.card },
-  card: { backgroundColor: colors.surface },
+  card: {
+    borderRadius: radius.card,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+  },
   content: {
     flexDirection: 'row',
     gap: spacing.md,
@@ -158,13 +162,16 @@ const useStyles = createStylesHook(colors => ({
   },
   kindSegment: { height: 5, minWidth: 5, borderRadius: radius.pill },
   moreButton: { position: 'absolute', top: spacing.lg, right: spacing.xs },
-  deleteAction: { flexDirection: 'row' },
+  // The margin keeps the red from fringing the card's rounded corners.
+  deleteAction: { flexDirection: 'row', margin: 1 },
   deleteButton: {
     minWidth: 96,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+    marginLeft: spacing.sm,
     padding: spacing.md,
+    borderRadius: radius.card,
     backgroundColor: colors.error,
   },
 }));

@@ -75,7 +75,8 @@ export function NewCatalogueScreen({ navigation, route }) {
   const [preset, setPreset] = useState(
     source.type === 'photos' ? 'photo' : 'basic',
   );
-  const [includeHashes, setIncludeHashes] = useState(false);
+  const [hashesChoice, setHashesChoice] = useState(null);
+  const includeHashes = hashesChoice ?? preset === 'checksums';
   const name = typedName ?? description.defaultName;
   const isCreatedRef = useRef(false);
 
@@ -101,8 +102,8 @@ export function NewCatalogueScreen({ navigation, route }) {
 
   function selectPreset(newPreset) {
     setPreset(newPreset);
-    if (newPreset === 'checksums') {
-      setIncludeHashes(true);
+    if (newPreset === 'checksums' && hashesChoice === false) {
+      setHashesChoice(null);
     }
   }
 
@@ -194,10 +195,7 @@ export function NewCatalogueScreen({ navigation, route }) {
         </Section>
         <Section title={strings.columns.title}>
           <PresetChips value={preset} onChange={selectPreset} />
-          <HashesSwitch
-            value={includeHashes}
-            onValueChange={setIncludeHashes}
-          />
+          <HashesSwitch value={includeHashes} onValueChange={setHashesChoice} />
         </Section>
       </ScrollBody>
     </Screen>

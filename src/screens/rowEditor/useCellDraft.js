@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { setColumnsVisible } from '../../catalogue/columnLayout';
 import { useApp } from '../../common/AppContext';
 import { useParseInput } from '../../common/hooks/useParseInput';
 
@@ -11,19 +12,36 @@ export function useCellDraft({
   edit,
   onUnsavedChange,
 }) {
-  const { actions, formatter, strings } = useApp();
+  const { actions, store, formatter, strings } = useApp();
   const parseInput = useParseInput();
-  // `initialEdit` and `initialText` are the cell's edit and text before typing began.
+  // `draft.initial` is the state of the cell before typing began.
   const [draft, setDraft] = useState(null);
   const savedText = formatter.formatInput(value, column);
 
+  const getCatalogue = () =>
+    store.getState().catalogues.find(({ id }) => id === catalogueId);
+
+  const getInitialState = () =>
+    draft?.initial ?? {
+      edit,
+      text: savedText,
+      isHidden: getCatalogue().hiddenColumns.includes(column.key),
+    };
+
   /** Returns the message of a failed write, or undefined. An undefined `newEdit` removes the edit. */
-  function saveEdit(newEdit) {
+  function saveEdit(newEdit, initial) {
     try {
-      if (newEdit === undefined) {
-        actions.revertEdit(catalogueId, entryKey, column.key);
-      } else {
+      if (newEdit !== undefined) {
         actions.setEdit(catalogueId, entryKey, column.key, newEdit);
+        return undefined;
+      }
+      actions.revertEdit(catalogueId, entryKey, column.key);
+      // Saving the first characters has shown the column.
+      if (initial.isHidden) {
+        actions.updateCatalogue(
+          catalogueId,
+          setColumnsVisible(getCatalogue(), [column.key], false),
+        );
       }
       return undefined;
     } catch (error) {
@@ -37,29 +55,23 @@ export function useCellDraft({
   }
 
   function changeText(text) {
-    const { initialEdit, initialText } = draft ?? {
-      initialEdit: edit,
-      initialText: savedText,
-    };
+    const initial = getInitialState();
     const parsed =
-      text === initialText ? { value: initialEdit } : parseInput(text, column);
+      text === initial.text
+        ? { value: initial.edit }
+        : parseInput(text, column);
     // Typing "40x2" saves 4 and 40 on the way, so invalid text restores the initial value.
-    const saveError = saveEdit(parsed.error ? initialEdit : parsed.value);
-    updateDraft({
-      text,
-      error: saveError ?? parsed.error,
-      initialEdit,
-      initialText,
-    });
+    const saveError = saveEdit(
+      parsed.error ? initial.edit : parsed.value,
+      initial,
+    );
+    updateDraft({ text, error: saveError ?? parsed.error, initial });
   }
 
   function revert() {
-    const error = saveEdit(undefined);
-    updateDraft(
-      error
-        ? { text: savedText, error, initialEdit: edit, initialText: savedText }
-        : null,
-    );
+    const initial = getInitialState();
+    const error = saveEdit(undefined, initial);
+    updateDraft(error ? { text: savedText, error, initial } : null);
   }
 
   function finishTyping() {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { prepareQuery } from '../../catalogue/query';
 import { useApp, useCatalogue } from '../../common/AppContext';
 import { useConfirm } from '../../common/components/Sheet';
@@ -8,6 +9,7 @@ export function ScanningScreen({ navigation, route }) {
   const { catalogueId, mode, source } = route.params;
   const { actions, strings, formatter } = useApp();
   const catalogue = useCatalogue(catalogueId);
+  const [wasPartial] = useState(catalogue.status === 'partial');
   const confirm = useConfirm();
   const confirmMediaAccess = useConfirmMediaAccess();
   const confirmDrop = counts =>
@@ -57,7 +59,7 @@ export function ScanningScreen({ navigation, route }) {
       onFinish={result =>
         navigation.popTo('Catalogue', {
           catalogueId,
-          lastScan: { ...result, mode },
+          lastScan: { ...result, mode, wasPartial },
         })
       }
     />

@@ -6,6 +6,7 @@ import { Screen } from '../../common/components/Screen';
 import { TaskScreen } from '../../common/components/TaskScreen';
 import { Caption } from '../../common/components/Text';
 import { useConfirmMediaAccess } from '../../common/hooks/useConfirmMediaAccess';
+import { useScanActions } from '../../common/hooks/useScanActions';
 import { useSourcePicker } from '../../common/hooks/useSourcePicker';
 import { layoutStyles } from '../../common/theme';
 import { verifyCopy } from '../../scan/verification';
@@ -17,6 +18,8 @@ export function VerificationScreen({ route }) {
   const catalogue = useCatalogue(route.params.catalogueId);
   const content = useContent(route.params.catalogueId);
   const confirmMediaAccess = useConfirmMediaAccess();
+  const { computeHashes } = useScanActions(catalogue);
+  const hasHashes = content.entries.some(entry => entry.sha256 !== null);
   const { pickSource } = useSourcePicker();
   // `request.source` is the picked directory, or null for the catalogue's own source.
   const [request, setRequest] = useState(null);
@@ -75,14 +78,23 @@ export function VerificationScreen({ route }) {
           label={text.pickCopy}
           onPress={pickCopy}
         />
-        <Button
-          variant="secondary"
-          icon="history"
-          label={text.checkOwnSource}
-          onPress={() => setRequest({ source: null })}
-        />
+        {hasHashes ? (
+          <Button
+            variant="secondary"
+            icon="history"
+            label={text.checkOwnSource}
+            onPress={() => setRequest({ source: null })}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            icon="pound"
+            label={text.computeHashes}
+            onPress={computeHashes}
+          />
+        )}
         <Caption style={layoutStyles.centeredText}>
-          {text.ownSourceNote}
+          {hasHashes ? text.ownSourceNote : text.computeHashesNote}
         </Caption>
       </EmptyState>
     </Screen>

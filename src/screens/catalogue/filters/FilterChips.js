@@ -66,7 +66,7 @@ export function FilterChips({ catalogue }) {
       <Chip
         role="checkbox"
         label={strings.duplicates.chip}
-        icon={duplicates === null ? undefined : 'check'}
+
         isSelected={duplicates !== null}
         onPress={toggleDuplicates}
       />

@@ -5,6 +5,7 @@ import { getVisibleColumns } from '../../../catalogue/columnLayout';
 import { useSettings } from '../../../common/AppContext';
 import { useFontScale } from '../../../common/hooks/useFontScale';
 import { createStylesHook, HAS_NATIVE_DRIVER } from '../../../common/theme';
+import { useScrollReset } from '../useScrollReset';
 import { TableHeader } from './TableHeader';
 import { createTableLayout, getMountedCells, SCROLL_STEP } from './tableLayout';
 import { TableRow } from './TableRow';
@@ -44,9 +45,18 @@ export function CatalogueTable({
   const stickyStyle = useMemo(
     () => ({
       width: layout.nameWidth,
-      transform: [{ translateX: scrollOffset }],
+      // The offset can be left past the end when columns are hidden.
+      transform: [
+        {
+          translateX: scrollOffset.interpolate({
+            inputRange: [0, layout.maxScrollOffset],
+            outputRange: [0, layout.maxScrollOffset],
+            extrapolate: 'clamp',
+          }),
+        },
+      ],
     }),
-    [layout.nameWidth, scrollOffset],
+    [layout, scrollOffset],
   );
   const handleScroll = useMemo(
     () =>
@@ -62,6 +72,7 @@ export function CatalogueTable({
       ),
     [scrollOffset],
   );
+  const listRef = useScrollReset(catalogue.sort);
   const { rowHeight } = layout;
 
   return (
@@ -83,6 +94,7 @@ export function CatalogueTable({
           onSort={onSort}
         />
         <FlatList
+          ref={listRef}
           testID="table-rows"
           data={entries}
           keyExtractor={entry => entry.key}

@@ -27,11 +27,9 @@ export const TableRow = memo(function EntryRow({
   const cellTexts = cells.map(({ column }) =>
     getCellText(entry, entryEdits, column, formatter),
   );
-  const texts = [
-    name,
-    ...cellTexts,
-    ...getMarkLabels(entry, entryEdits, strings),
-  ];
+  const markLabels = getMarkLabels(entry, entryEdits, strings);
+  const texts = [name, ...cellTexts, ...markLabels];
+  const iconCount = markLabels.length + (isSelected === undefined ? 0 : 1);
 
   return (
     <Pressable
@@ -53,7 +51,7 @@ export const TableRow = memo(function EntryRow({
               <FileName
                 name={name}
                 variant="label"
-                lineLength={layout.nameLineLength}
+                lineLength={layout.getNameLineLength(iconCount)}
               />
               <EntryMarks entry={entry} entryEdits={entryEdits} />
             </Animated.View>

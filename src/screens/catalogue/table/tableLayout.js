@@ -6,6 +6,7 @@ const MIN_NAME_WIDTH = 176;
 const MAX_NAME_WIDTH = 300;
 // The padding and thumbnail beside a name.
 const NAME_DECORATION_WIDTH = 68;
+const ICON_WIDTH = 22;
 const CHARACTER_WIDTH = 7.8;
 const ROW_PADDING = 16;
 const HEADER_PADDING = 26;
@@ -45,11 +46,17 @@ export function createTableLayout({
   return {
     cells,
     nameWidth,
-    nameLineLength: Math.floor(
-      (nameWidth - NAME_DECORATION_WIDTH) / (CHARACTER_WIDTH * fontScale),
-    ),
+    getNameLineLength: iconCount =>
+      Math.max(
+        Math.floor(
+          (nameWidth - NAME_DECORATION_WIDTH - iconCount * ICON_WIDTH) /
+            (CHARACTER_WIDTH * fontScale),
+        ),
+        1,
+      ),
     viewportWidth,
     width: nameWidth + scrollingWidth,
+    maxScrollOffset: nameWidth + scrollingWidth - viewportWidth,
     rowHeight: Math.round(ROW_PADDING + 2 * LINE_HEIGHT * fontScale),
     headerHeight: Math.round(HEADER_PADDING + LINE_HEIGHT * fontScale),
   };
@@ -57,10 +64,14 @@ export function createTableLayout({
 
 /** The cells in view, or within one step of it, while the scroll offset is in step `scrollStepIndex`. */
 export function getMountedCells(
-  { cells, nameWidth, viewportWidth },
+  { cells, nameWidth, viewportWidth, maxScrollOffset },
   scrollStepIndex,
 ) {
-  const start = (scrollStepIndex - 1) * SCROLL_STEP;
-  const end = (scrollStepIndex + 2) * SCROLL_STEP + viewportWidth - nameWidth;
+  const stepIndex = Math.min(
+    scrollStepIndex,
+    Math.floor(maxScrollOffset / SCROLL_STEP),
+  );
+  const start = (stepIndex - 1) * SCROLL_STEP;
+  const end = (stepIndex + 2) * SCROLL_STEP + viewportWidth - nameWidth;
   return cells.filter(({ left, width }) => left + width > start && left < end);
 }
