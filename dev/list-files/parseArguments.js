@@ -39,9 +39,9 @@ function assertPaths(inputDirectory, outputPath) {
 }
 
 /** Returns the options of `listFiles`. Relative paths resolve against `baseDirectory`. */
-export function parseArguments(args, baseDirectory) {
+export function parseArguments(commandArguments, baseDirectory) {
   const { values, positionals } = parseArgs({
-    args,
+    args: commandArguments,
     options: OPTIONS,
     allowPositionals: true,
   });

@@ -14,7 +14,10 @@ const PREFIXES_BY_NAMESPACE = new Map([
 ]);
 
 // Photoshop's edit records, which can run to megabytes.
-const BULKY_ELEMENT_NAMES = ['photoshop:DocumentAncestors', 'xmpMM:History'];
+const EDIT_RECORD_ELEMENT_NAMES = [
+  'photoshop:DocumentAncestors',
+  'xmpMM:History',
+];
 
 function removeElement(text, name) {
   const endTag = `</${name}>`;
@@ -74,7 +77,7 @@ export function parseXmp(bytes) {
   const isUtf16 = bytes[0] === 0 || bytes[1] === 0;
   const text = isUtf16 ? decodeUtf16(bytes, bytes[1] === 0) : decodeUtf8(bytes);
   const root = parseXml(
-    BULKY_ELEMENT_NAMES.reduce(removeElement, extractRootElement(text)),
+    EDIT_RECORD_ELEMENT_NAMES.reduce(removeElement, extractRootElement(text)),
   ).documentElement;
   const rdfElement = [root, ...listChildElements(root)].find(
     element => element.localName === 'RDF',

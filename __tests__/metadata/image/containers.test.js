@@ -1,7 +1,11 @@
 import { deflateSync } from 'node:zlib';
 import sharp from 'sharp';
 import { MAX_INFLATED_BYTES } from '../../../src/metadata/limits';
-import { encodeUint32, joinBytes } from '../../../test/fixtures/image/binary';
+import {
+  buildBox,
+  encodeUint32,
+  joinBytes,
+} from '../../../test/fixtures/image/binary';
 import {
   buildIccProfile,
   buildXmpTitle,
@@ -14,7 +18,7 @@ import {
   buildPngChunk,
   buildWebp,
 } from '../../../test/fixtures/image/containers';
-import { buildBox, buildHeif } from '../../../test/fixtures/image/heif';
+import { buildHeif } from '../../../test/fixtures/image/heif';
 import { readFixture } from '../../../test/fixtures/image/readFixture';
 import { buildTiff } from '../../../test/fixtures/image/tiff';
 

@@ -1,5 +1,6 @@
 import { getCodecName } from '../../../src/metadata/media/codecNames';
 import {
+  buildBox,
   encodeUint16,
   encodeUint32,
   encodeUtf16Be,
@@ -10,7 +11,6 @@ import {
   readFixture,
 } from '../../../test/fixtures/image/readFixture';
 import {
-  buildBox,
   buildItemList,
   buildLongMovie,
   buildTextItem,

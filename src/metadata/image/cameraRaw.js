@@ -2,7 +2,7 @@ import { createDataView } from '../bytes';
 import { createSliceReader } from '../subReaders';
 import { tryParse } from '../values';
 import { findBox } from './boxes';
-import { readJpeg } from './jpeg';
+import { readEmbeddedJpeg } from './jpeg';
 import { RAW_VALUES } from './tiff';
 import { readFirstDirectory } from './tiffDirectory';
 import { Tag } from './tiffTags';
@@ -42,8 +42,7 @@ export async function readFujifilmRaw(reader, image) {
       pointers.getUint32(offset + 4),
     ),
   );
-  const preview = { values: {} };
-  await tryParse(() => readJpeg(previewReader, preview));
+  const preview = await readEmbeddedJpeg(previewReader);
   Object.assign(image, preview, { values: { ...RAW_VALUES } });
   // A record count comes first. Each record is a tag, a length and a value.
   let offset = 4;

@@ -79,7 +79,7 @@ async function readFields(directories, tags) {
 }
 
 /** Text ends at its first NUL; cameras leave stale bytes after it. */
-const cutAtNul = text => text.split('\0', 1)[0];
+const truncateAtNul = text => text.split('\0', 1)[0];
 
 function isLittleEndianText(bytes, defaultValue) {
   const byteOrderMark = (bytes[0] << 8) | bytes[1];
@@ -88,23 +88,24 @@ function isLittleEndianText(bytes, defaultValue) {
   }
   // Windows writes little-endian text into big-endian blocks. The zero high
   // bytes of Latin letters, digits and spaces show the real order.
-  let balance = 0;
+  let littleEndianScore = 0;
   for (let index = 0; index + 1 < bytes.length; index += 2) {
-    balance += Number(bytes[index + 1] === 0) - Number(bytes[index] === 0);
+    littleEndianScore +=
+      Number(bytes[index + 1] === 0) - Number(bytes[index] === 0);
   }
-  return balance === 0 ? defaultValue : balance > 0;
+  return littleEndianScore === 0 ? defaultValue : littleEndianScore > 0;
 }
 
 /** The first eight bytes name the encoding. Cameras also store binary data here. */
 function decodeUserComment(bytes, isLittleEndian) {
-  const encoding = cutAtNul(decodeLatin1(bytes, 0, 8))
+  const encoding = truncateAtNul(decodeLatin1(bytes, 0, 8))
     .trim()
     .toUpperCase();
   const textBytes = bytes.subarray(8);
   if (encoding === 'JIS') {
     return null;
   }
-  const text = cutAtNul(
+  const text = truncateAtNul(
     encoding === 'UNICODE'
       ? decodeUtf16(textBytes, isLittleEndianText(textBytes, isLittleEndian))
       : decodeUntaggedText(
@@ -149,11 +150,12 @@ export async function readExif({ directory, exifDirectory, gpsDirectory }) {
       .map(part => (typeof part === 'string' ? part.trim() : ''));
   const getText = name => listStrings(name)[0] || null;
   const getWindowsText = name =>
-    getBytes(name) && cutAtNul(decodeUtf16(getBytes(name), true));
+    getBytes(name) && truncateAtNul(decodeUtf16(getBytes(name), true));
 
   const dpiFactor =
     DPI_FACTORS_BY_UNIT[getNumber('ResolutionUnit') ?? DEFAULT_RESOLUTION_UNIT];
   const isoSpeed = getNumber('ISOSpeedRatings');
+  const orientation = getNumber('Orientation');
   const flash = getNumber('Flash');
   const userComment = getBytes('UserComment');
   const values = {
@@ -185,7 +187,7 @@ export async function readExif({ directory, exifDirectory, gpsDirectory }) {
     fNumber: getNumber('FNumber'),
     focalLength: getNumber('FocalLength'),
     flashStatus: Number.isInteger(flash) ? describeFlash(flash & 1) : null,
-    orientation: ORIENTATION_LABELS[Number(getNumber('Orientation'))],
+    orientation: ORIENTATION_LABELS[Number(orientation)],
     widthDpi: getNumber('XResolution') * dpiFactor,
     heightDpi: getNumber('YResolution') * dpiFactor,
     ...getCoordinates(
@@ -193,7 +195,6 @@ export async function readExif({ directory, exifDirectory, gpsDirectory }) {
       readCoordinate(tags, 'GPSLongitude'),
     ),
   };
-  const orientation = getNumber('Orientation');
   return {
     values,
     isTransposed: TRANSPOSING_ORIENTATIONS.includes(orientation),

@@ -1,5 +1,6 @@
 import { createDataView, decodeLatin1 } from '../bytes';
 import { concatenateReaders, createSliceReader } from '../subReaders';
+import { tryParse } from '../values';
 
 const Marker = {
   APP0: 0xe0,
@@ -91,4 +92,11 @@ export async function readJpeg(reader, image) {
     }
     offset = payloadStart + payloadLength;
   }
+}
+
+/** Resolves to the values and blocks of a JPEG inside a raw file, as far as it is readable. */
+export async function readEmbeddedJpeg(reader) {
+  const image = { values: {} };
+  await tryParse(() => readJpeg(reader, image));
+  return image;
 }

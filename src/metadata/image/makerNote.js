@@ -69,15 +69,25 @@ async function readNikonNote({ tiff, offset }) {
   };
 }
 
-function readOlympusDirectory({ tiff, offset, signature }) {
-  const directoryOffset = signature.startsWith('OLYMPUS') ? 12 : 16;
+/** Reads a directory whose offsets count from the note, which states its own byte order. */
+function readRelativeDirectory(
+  { tiff, offset, signature },
+  byteOrderOffset,
+  directoryOffset,
+) {
   return readDirectory(
     {
       reader: createSliceReader(tiff.reader, offset),
-      isLittleEndian: signature.startsWith('II', directoryOffset - 4),
+      isLittleEndian: signature.startsWith('II', byteOrderOffset),
     },
     directoryOffset,
   );
+}
+
+function readOlympusDirectory(note) {
+  return note.signature.startsWith('OLYMPUS')
+    ? readRelativeDirectory(note, 8, 12)
+    : readRelativeDirectory(note, 12, 16);
 }
 
 /** The field is either a pointer or, in older cameras, the directory itself. */
@@ -114,14 +124,8 @@ async function readPentaxNote({ tiff, offset, signature }) {
   return { serialNumber: await readText(directory, 0x0229) };
 }
 
-async function readRelativePentaxNote({ tiff, offset, signature }) {
-  const directory = await readDirectory(
-    {
-      reader: createSliceReader(tiff.reader, offset),
-      isLittleEndian: signature.startsWith('II', 8),
-    },
-    10,
-  );
+async function readRelativePentaxNote(note) {
+  const directory = await readRelativeDirectory(note, 8, 10);
   return { serialNumber: await readText(directory, 0x0229) };
 }
 
@@ -174,6 +178,7 @@ export async function readOlympusCropSize(exifDirectory) {
   const directory = note.signature.startsWith('OLYMP\0')
     ? await readDirectory(note.tiff, note.offset + 8)
     : await readOlympusDirectory(note);
+  // The ImageProcessing directory, or RawInfo in older cameras.
   const rawSettings =
     (await readOlympusSubdirectory(directory, 0x2040)) ??
     (await readOlympusSubdirectory(directory, 0x3000));

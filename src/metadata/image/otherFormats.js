@@ -2,7 +2,7 @@ import { imageSize } from 'image-size';
 
 const HEADER_BYTES = 16 * 1024;
 // image-size also knows formats with no real signature, which damaged files match by chance.
-const TRUSTED_TYPES = [
+const TYPES_WITH_SIGNATURE = [
   'svg',
   'ico',
   'icns',
@@ -19,7 +19,7 @@ export async function readOtherImage(reader, image) {
   const { type, width, height } = imageSize(
     await reader.readBytes(0, HEADER_BYTES),
   );
-  if (TRUSTED_TYPES.includes(type)) {
+  if (TYPES_WITH_SIGNATURE.includes(type)) {
     image.values = { pixelWidth: width, pixelHeight: height };
   }
 }

@@ -2,7 +2,7 @@
 // maker records the size without it in a different structure.
 import { createSliceReader } from '../subReaders';
 import { tryParse } from '../values';
-import { readJpeg } from './jpeg';
+import { readEmbeddedJpeg } from './jpeg';
 import { readOlympusCropSize } from './makerNote';
 import { Tag } from './tiffTags';
 
@@ -32,8 +32,9 @@ async function readEmbeddedJpegSize(firstDirectory) {
   if (!offset) {
     return null;
   }
-  const jpeg = { values: {} };
-  await readJpeg(createSliceReader(directory.tiff.reader, offset), jpeg);
+  const jpeg = await readEmbeddedJpeg(
+    createSliceReader(directory.tiff.reader, offset),
+  );
   // An editor may store it rotated, while a sensor is always wider than high.
   const lengths = [jpeg.values.pixelWidth, jpeg.values.pixelHeight];
   return {

@@ -1,6 +1,6 @@
 import { decodeLatin1 } from '../bytes';
 import { tryParse } from '../values';
-import { readJpeg } from './jpeg';
+import { readEmbeddedJpeg } from './jpeg';
 import { readCroppedSize, readExifSize } from './rawSize';
 import { readDirectory, readFirstDirectory } from './tiffDirectory';
 import { Tag } from './tiffTags';
@@ -116,8 +116,7 @@ async function readPanasonicRaw(directory, image) {
   };
   const previewReader = directory.getValueReader(PanasonicTag.PREVIEW);
   if (previewReader) {
-    const preview = { values: {} };
-    await readJpeg(previewReader, preview);
+    const preview = await readEmbeddedJpeg(previewReader);
     image.exif = preview.exif ?? image.exif;
   }
 }

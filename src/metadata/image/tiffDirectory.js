@@ -63,11 +63,11 @@ export async function readDirectory(tiff, offset) {
     const type = view.getUint16(position + 2, isLittleEndian);
     const count = getUnsigned(view, position + 4, offsetSize, isLittleEndian);
     const length = count * TYPE_SIZES[type];
-    const slot = position + 4 + offsetSize;
+    const valuePosition = position + 4 + offsetSize;
     const isInline = length <= offsetSize;
     const valueOffset = isInline
-      ? start + slot
-      : getUnsigned(view, slot, offsetSize, isLittleEndian);
+      ? start + valuePosition
+      : getUnsigned(view, valuePosition, offsetSize, isLittleEndian);
     return length > 0 && valueOffset + length <= reader.sizeBytes
       ? { tag, type, count, offset: valueOffset, length, isInline }
       : null;

@@ -13,11 +13,11 @@ const FRAME_STREAM_PATTERN = /^(MPEG|ADTS)/;
 
 /**
  * MP3 and AAC frames start with a short sync word that arbitrary data contains too.
- * Real frames fill most of the file, and last a second or parse without a warning.
+ * Valid frames fill most of the file, and last a second or parse without a warning.
  */
-function hasRealFrames({ format, warningCount }, sizeBytes) {
-  const fileShare = (format.bitrate * format.duration) / 8 / sizeBytes;
-  return fileShare >= 0.5 && (format.duration >= 1 || warningCount === 0);
+function hasValidFrames({ format, warningCount }, sizeBytes) {
+  const sizeRatio = (format.bitrate * format.duration) / 8 / sizeBytes;
+  return sizeRatio >= 0.5 && (format.duration >= 1 || warningCount === 0);
 }
 
 async function readOtherContainer(
@@ -36,7 +36,7 @@ async function readOtherContainer(
   if (
     !isFrameStream ||
     hasLeadingTag ||
-    hasRealFrames(result, rangeReader.sizeBytes)
+    hasValidFrames(result, rangeReader.sizeBytes)
   ) {
     const values = getStreamValues(result);
     if (isTruncated && format.container === 'FLAC') {

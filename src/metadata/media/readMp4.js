@@ -109,15 +109,15 @@ export async function readMp4(rangeReader, metadata) {
   }
   const movieChildren = await listBoxes(rangeReader, movieBox);
   const isFragmented = movieChildren.some(box => box.type === 'mvex');
-  const wholeResult = isFragmented
+  const movieResult = isFragmented
     ? await parseFragmentedMovie(rangeReader, movieBox)
     : await parseMovieBoxes(rangeReader, movieChildren);
-  const results = wholeResult?.isComplete
-    ? [wholeResult]
+  const results = movieResult?.isComplete
+    ? [movieResult]
     : await parseEachTrackAndTag(rangeReader, movieChildren);
 
   // The movie header of a fragmented file does not count the fragments.
-  if (wholeResult?.isComplete || !isFragmented) {
+  if (movieResult?.isComplete || !isFragmented) {
     fillBlanks(metadata, {
       durationSeconds: results[0].format.containerDuration,
     });

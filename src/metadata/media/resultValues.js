@@ -27,9 +27,9 @@ function isMotionVideo({ type, codecName, video }) {
 }
 
 function selectMainTrack(tracks) {
-  const isPlayed = track =>
+  const isEnabledByDefault = track =>
     track.flagEnabled !== false && track.flagDefault !== false;
-  return tracks.find(isPlayed) ?? tracks[0];
+  return tracks.find(isEnabledByDefault) ?? tracks[0];
 }
 
 function getDisplayedSize({

@@ -1,21 +1,18 @@
 // An interrupted copy keeps the duration in its header, so a bit rate that is
 // computed from its size would be too low.
-import {
-  createDataView,
-  decodeLatin1,
-  getUint64,
-  parseUnsigned,
-} from '../bytes';
+import { createDataView, decodeLatin1, getUint64 } from '../bytes';
 import { findDescendantBox, getRootBox, MP4_PATTERN } from './boxes';
 import { ElementId, findElement, MATROSKA_PATTERN } from './ebml';
 
 const CHUNK_HEADER_BYTES = 8;
 const ASF_GUID_BYTES = 16;
-const FLAC_SIGNATURE_BYTES = 4;
-const FLAC_BLOCK_HEADER_BYTES = 4;
-const FLAC_LAST_BLOCK_FLAG = 0x80;
-const FLAC_SEEK_TABLE_TYPE = 3;
-const FLAC_SEEK_POINT_BYTES = 18;
+const FLAC_STREAM_INFO_OFFSET = 8;
+const FLAC_STREAM_INFO_BYTES = 18;
+// Room for an ID3v1 or APE tag after the last frame.
+const FLAC_TRAILER_BYTES = 4096;
+// The sync code of a frame with a fixed block size.
+const FLAC_SYNC_PATTERN = /\xff\xf8/g;
+const FLAC_FRAME_NUMBER_OFFSET = 4;
 
 const readView = async (reader, offset, length) =>
   createDataView(await reader.readBytes(offset, length));
@@ -54,39 +51,39 @@ async function isAsfTruncated(reader) {
   return headerBytes + (await readObjectSize(headerBytes)) > reader.sizeBytes;
 }
 
-/** FLAC states no size, but its seek table has the offsets of frames. */
-async function isFlacTruncated(reader) {
-  let offset = FLAC_SIGNATURE_BYTES;
-  let lastFrameOffset = 0;
-  let isLastBlock = false;
-  while (!isLastBlock && offset < reader.sizeBytes) {
-    const header = await reader.readBytes(offset, FLAC_BLOCK_HEADER_BYTES);
-    const length = parseUnsigned(header.subarray(1));
-    offset += FLAC_BLOCK_HEADER_BYTES;
-    if (header[0] % FLAC_LAST_BLOCK_FLAG === FLAC_SEEK_TABLE_TYPE) {
-      lastFrameOffset = getLastFrameOffset(
-        await readView(reader, offset, length),
-      );
-    }
-    offset += length;
-    isLastBlock = header[0] >= FLAC_LAST_BLOCK_FLAG;
-  }
-  return offset + lastFrameOffset >= reader.sizeBytes;
+/** A FLAC frame number is coded like a UTF-8 character. */
+function parseFrameNumber(bytes, offset) {
+  const leadingOneCount = Math.clz32(~bytes[offset] << 24);
+  return bytes
+    .subarray(offset + 1, offset + leadingOneCount)
+    .reduce(
+      (number, byte) => number * 64 + (byte & 0x3f),
+      bytes[offset] & (0x7f >> leadingOneCount),
+    );
 }
 
-/** A seek point is a sample number, with every bit set in a placeholder, and a frame offset. */
-function getLastFrameOffset(seekTable) {
-  let frameOffset = 0;
-  for (
-    let offset = 0;
-    offset + FLAC_SEEK_POINT_BYTES <= seekTable.byteLength;
-    offset += FLAC_SEEK_POINT_BYTES
-  ) {
-    if (seekTable.getUint32(offset) !== 0xffffffff) {
-      frameOffset = getUint64(seekTable, offset + 8, false);
-    }
+/** FLAC states no size, but a complete file ends with the frame that its sample count implies. */
+async function isFlacTruncated(reader) {
+  const info = await readView(
+    reader,
+    FLAC_STREAM_INFO_OFFSET,
+    FLAC_STREAM_INFO_BYTES,
+  );
+  const blockSize = info.getUint16(0);
+  const maxFrameBytes = info.getUint32(6) & 0xffffff;
+  const sampleCount = (info.getUint8(13) & 0xf) * 2 ** 32 + info.getUint32(14);
+  const hasFixedBlockSize = blockSize === info.getUint16(2);
+  if (!hasFixedBlockSize || maxFrameBytes === 0 || sampleCount === 0) {
+    return false;
   }
-  return frameOffset;
+  const lastFrameNumber = Math.ceil(sampleCount / blockSize) - 1;
+  const length = Math.min(maxFrameBytes + FLAC_TRAILER_BYTES, reader.sizeBytes);
+  const tail = await reader.readBytes(reader.sizeBytes - length, length);
+  return !Array.from(decodeLatin1(tail).matchAll(FLAC_SYNC_PATTERN)).some(
+    ({ index }) =>
+      parseFrameNumber(tail, index + FLAC_FRAME_NUMBER_OFFSET) ===
+      lastFrameNumber,
+  );
 }
 
 // CAF and Ogg are absent, since their duration is that of the data present.

@@ -6,7 +6,7 @@ import { fillBlanks, tryParse } from '../values';
 import { listBoxes } from './boxes';
 import { parseCoordinates } from './captureValues';
 
-const QUICKTIME_COLUMN_KEYS = new Map([
+const COLUMN_KEYS_BY_QUICKTIME_TYPE = new Map([
   ['©nam', 'title'],
   ['©ART', 'authors'],
   ['©aut', 'authors'],
@@ -19,7 +19,7 @@ const QUICKTIME_COLUMN_KEYS = new Map([
   ['©mak', 'cameraMake'],
   ['©mod', 'cameraModel'],
 ]);
-const THIRD_GENERATION_COLUMN_KEYS = new Map([
+const COLUMN_KEYS_BY_3GPP_TYPE = new Map([
   ['titl', 'title'],
   ['perf', 'authors'],
   ['auth', 'authors'],
@@ -46,7 +46,7 @@ function parseQuickTimeText(bytes) {
 }
 
 /** The layout is a version and flags, a 16-bit language code and NUL-terminated text. */
-function parseThirdGenerationText(bytes) {
+function parse3gppText(bytes) {
   return decodeUnicode(bytes.subarray(6)).split('\0')[0];
 }
 
@@ -54,13 +54,13 @@ async function readBoxValues(rangeReader, box, isVideo) {
   const { type, contentStart, end } = box;
   const length = Math.min(end - contentStart, MAX_TEXT_LENGTH);
   const readContent = () => rangeReader.readBytes(contentStart, length);
-  if (QUICKTIME_COLUMN_KEYS.has(type)) {
+  if (COLUMN_KEYS_BY_QUICKTIME_TYPE.has(type)) {
     const text = parseQuickTimeText(await readContent());
-    return { [QUICKTIME_COLUMN_KEYS.get(type)]: text };
+    return { [COLUMN_KEYS_BY_QUICKTIME_TYPE.get(type)]: text };
   }
-  if (THIRD_GENERATION_COLUMN_KEYS.has(type)) {
-    const text = parseThirdGenerationText(await readContent());
-    return { [THIRD_GENERATION_COLUMN_KEYS.get(type)]: text };
+  if (COLUMN_KEYS_BY_3GPP_TYPE.has(type)) {
+    const text = parse3gppText(await readContent());
+    return { [COLUMN_KEYS_BY_3GPP_TYPE.get(type)]: text };
   }
   switch (type) {
     case '©swr':

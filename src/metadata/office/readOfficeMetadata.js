@@ -31,9 +31,9 @@ function indexChildren(parent) {
   };
 }
 
-/** Reads a property part from its usual name, or else through the package relationships. */
-async function readPropertyPart(zip, usualName, relationshipType) {
-  let name = usualName;
+/** Reads a property part from its default name, or else through the package relationships. */
+async function readPropertyPart(zip, defaultName, relationshipType) {
+  let name = defaultName;
   if (!zip.names.includes(name)) {
     const relationship = listChildElements(
       await readRootElement(zip, RELATIONSHIPS_NAME),

@@ -52,7 +52,7 @@ function reversePngPrediction(bytes, columnCount) {
 
 /** Decodes stream data. Structure and XMP streams are stored plain or with FlateDecode. */
 export function decodeStream(bytes, filter, decodeParameters) {
-  // Crypt is the concern of the security handler.
+  // The security handler applies the Crypt filter.
   const filterNames = [filter ?? []].flat().filter(name => name !== 'Crypt');
   if (filterNames.length === 0) {
     return bytes;
