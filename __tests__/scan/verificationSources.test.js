@@ -69,6 +69,15 @@ describe('a list of picked files', () => {
   const scanPickedFiles = options =>
     scanWithCopy(FILES, { source: PICKED_SOURCE, ...options });
 
+  test('copies are found in subdirectories', async () => {
+    const report = await verifyCopy({
+      ...(await scanPickedFiles()),
+      source: COPY_SOURCE,
+    });
+    expect(describeResults(report)).toEqual(['a.txt: moved', 'a.txt: moved']);
+    expect(report.exclusions.subdirectories).toBe(false);
+  });
+
   test('each file of a shared name is checked against itself', async () => {
     const list = await scanPickedFiles();
     list.disk.writeFile('Source/One/a.txt', 'other');
@@ -90,6 +99,7 @@ describe('a list of picked files', () => {
 
   test('in a directory, files of a shared name are told apart by content', async () => {
     const list = await scanPickedFiles({ includeHashes: false });
+    ['Copy/One', 'Copy/Two'].forEach(list.disk.removePath);
     list.disk.writeFiles({ 'Copy/a.txt': 'other', 'Copy/a (1).txt': 'first' });
     expect(await describeCheck(list, COPY_SOURCE)).toEqual([
       'a.txt: moved',

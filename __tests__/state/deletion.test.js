@@ -8,6 +8,7 @@ import {
   startApp,
 } from '../../test/appFixtures';
 import { createDirectorySource } from '../../test/fakes/fakeServices';
+import { failStoreWrites } from '../../test/faultInjection';
 
 const FILES = { 'a.jpg': JPEG_BYTES, 'b.txt': 'abc' };
 const DIRECTORY_SOURCE = createDirectorySource(SOURCE_PATH);
@@ -23,6 +24,14 @@ test('deleting a list frees its store, thumbnails and grant', async () => {
   expect([...app.device.valuesByStoreId.keys()]).toEqual(['app']);
   expect(app.disk.hasPath(`.thumbnails/${app.id}`)).toBe(false);
   expect(app.device.releasedUris).toEqual([DIRECTORY_SOURCE.uri]);
+});
+
+test('a list can be deleted when the disk is full', async () => {
+  const { fakes, id, getStoredValues } = await createScannedList(FILES);
+  failStoreWrites(fakes.services, () => getStoredValues() !== undefined);
+  await startApp(fakes, id).actions.deleteCatalogue(id);
+  expect(startApp(fakes, id).store.getState().catalogues).toEqual([]);
+  expect(getStoredValues()).toBeUndefined();
 });
 
 test('a directory grant stays while another list uses it', async () => {

@@ -36,19 +36,23 @@ const DERIVED_VALUE_READERS = {
   ),
 };
 
-function createScannedValueReader({ key, source }) {
-  switch (source) {
-    case 'metadata':
-      return entry => entry.metadata[key] ?? null;
-    case 'entry':
-      return entry => entry[key];
-    default:
-      return DERIVED_VALUE_READERS[key];
-  }
+function createCellReader({ key, source }) {
+  const deriveValue = DERIVED_VALUE_READERS[key];
+  const isMetadata = source === 'metadata';
+  return (entry, entryEdits) => {
+    if (entryEdits !== undefined && entryEdits[key] !== undefined) {
+      return entryEdits[key];
+    }
+    if (isMetadata) {
+      return entry.metadata[key] ?? null;
+    }
+    return deriveValue ? deriveValue(entry, entryEdits) : entry[key];
+  };
 }
 
-const SCANNED_VALUE_READERS = Object.fromEntries(
-  COLUMNS.map(column => [column.key, createScannedValueReader(column)]),
+/** `getCellValue` for one column, by column key. A loop over all entries looks its readers up once. */
+export const CELL_READERS = Object.fromEntries(
+  COLUMNS.map(column => [column.key, createCellReader(column)]),
 );
 
 /** Returns `edits.get(entry.key)`. Hermes hashes the whole key even for an empty Map. */
@@ -61,10 +65,7 @@ export function getEntryEdits(edits, entry) {
  * or null for a blank. `entryEdits` is `edits.get(entry.key)` and may be undefined.
  */
 export function getCellValue(entry, entryEdits, columnKey) {
-  if (entryEdits !== undefined && entryEdits[columnKey] !== undefined) {
-    return entryEdits[columnKey];
-  }
-  return SCANNED_VALUE_READERS[columnKey](entry, entryEdits);
+  return CELL_READERS[columnKey](entry, entryEdits);
 }
 
 /** Returns the kind that filters and the summary use. An edited Kind that names no kind makes a file 'other'. */

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { getCellValue, getEntryKind } from './cellValues';
+import { CELL_READERS, getEntryKind } from './cellValues';
 import { getIndexesByKey, getRowValues } from './queryCache';
 import { filterBySearchText } from './search';
 import { runSteps } from '../runtime/steps';
@@ -30,9 +30,7 @@ function filterByRange(content, indexes, columnKey, min, max) {
     return indexes;
   }
   const values = runSteps(
-    getRowValues(content, `values:${columnKey}`, (entry, entryEdits) =>
-      getCellValue(entry, entryEdits, columnKey),
-    ),
+    getRowValues(content, `values:${columnKey}`, CELL_READERS[columnKey]),
   );
   const lowerBound = min ?? -Infinity;
   const upperBound = max ?? Infinity;

@@ -78,15 +78,21 @@ function getMimeTypeKind(mimeType) {
   return isDocument ? 'document' : 'other';
 }
 
-// A scan asks about the same few MIME types for every file.
-const kindsByMimeType = new Map();
-
-function getCachedMimeTypeKind(mimeType) {
-  if (!kindsByMimeType.has(mimeType)) {
-    kindsByMimeType.set(mimeType, getMimeTypeKind(mimeType));
-  }
-  return kindsByMimeType.get(mimeType);
+/** A scan asks about the same few MIME types and extensions for every file. */
+function memoize(computeKind) {
+  const kindsByText = new Map();
+  return text => {
+    if (!kindsByText.has(text)) {
+      kindsByText.set(text, computeKind(text));
+    }
+    return kindsByText.get(text);
+  };
 }
+
+const getCachedMimeTypeKind = memoize(getMimeTypeKind);
+const getCachedExtensionKind = memoize(extension =>
+  getMimeTypeKind(mime.getType(extension) ?? ''),
+);
 
 /**
  * Returns one of FILE_KINDS. A `mimeType` that is null or names no kind, such
@@ -102,9 +108,7 @@ export function getFileKind(name, mimeType) {
     return KINDS_BY_EXTENSION.get(extension);
   }
   const kind = getCachedMimeTypeKind(mimeType ?? '');
-  return kind === 'other'
-    ? getCachedMimeTypeKind(mime.getType(extension) ?? '')
-    : kind;
+  return kind === 'other' ? getCachedExtensionKind(extension) : kind;
 }
 
 /** Returns the kind that typed text names, in any letter case, singular or plural, or null. */

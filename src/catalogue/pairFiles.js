@@ -1,9 +1,4 @@
-import {
-  filterInSteps,
-  forEachInSteps,
-  getMapValues,
-  groupInSteps,
-} from '../runtime/steps';
+import { filterInSteps, forEachInSteps, groupInSteps } from '../runtime/steps';
 
 export function findUnpairedFiles(files) {
   return filterInSteps(files, file => file.partner === null);
@@ -24,7 +19,7 @@ export function* pairFiles(
   const unpairedCopyFiles = yield* findUnpairedFiles(copyFiles);
   const listGroups = yield* groupInSteps(unpairedListFiles, getKey);
   const copyGroups = yield* groupInSteps(unpairedCopyFiles, getKey);
-  yield* forEachInSteps(getMapValues(listGroups), listGroup => {
+  yield* forEachInSteps(Array.from(listGroups.values()), listGroup => {
     const copyGroup = copyGroups.get(getKey(listGroup[0])) ?? [];
     if (isUniqueKeyRequired && (listGroup.length > 1 || copyGroup.length > 1)) {
       return;

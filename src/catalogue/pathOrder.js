@@ -1,7 +1,9 @@
-import { getCellValue, getEntryEdits } from './cellValues';
+import { CELL_READERS, getEntryEdits } from './cellValues';
 import { sortIndexes } from './mergeSort';
 import { createDirectoryKey, createNaturalKey, getSortKeys } from './sortKeys';
 import { forEachInSteps } from '../runtime/steps';
+
+const readPath = CELL_READERS.relativePath;
 
 /**
  * Arranges the rows that have a path in a tree of numbered nodes. The first
@@ -38,7 +40,7 @@ function* buildTree(content) {
 
   yield* forEachInSteps(entries, (entry, index) => {
     const entryEdits = getEntryEdits(edits, entry);
-    const path = getCellValue(entry, entryEdits, 'relativePath');
+    const path = readPath(entry, entryEdits);
     if (path === null) {
       blankIndexes.push(index);
     } else if (entry.isDirectory) {
@@ -47,9 +49,12 @@ function* buildTree(content) {
       getChildren(path).push(index);
     } else {
       const separatorIndex = path.lastIndexOf('/');
-      const lastSegment = path.slice(separatorIndex + 1);
-      if (entryEdits !== undefined || lastSegment !== entry.name) {
-        keys[index] = createNaturalKey(lastSegment);
+      // A scanned path ends with the name, whose key serves unless it holds a slash.
+      const isLastSegmentName =
+        entryEdits === undefined &&
+        path.length - separatorIndex - 1 === entry.name.length;
+      if (!isLastSegmentName) {
+        keys[index] = createNaturalKey(path.slice(separatorIndex + 1));
       }
       getSiblings(path, separatorIndex).push(index);
     }

@@ -1,42 +1,44 @@
-import { getCellValue } from './cellValues';
+import { CELL_READERS } from './cellValues';
 import { COLUMNS } from './columns';
+import { isRemoved } from './entry';
 
 const NON_METADATA_KEYS = COLUMNS.filter(
   column => column.source !== 'metadata',
 ).map(column => column.key);
 
+/** Returns the keys of the columns that can have a value. Most lists fill few metadata columns. */
+function findCandidateKeys({ entries, edits }) {
+  const isKeyUsed = {};
+  function markKeys(valuesByKey) {
+    for (const columnKey in valuesByKey) {
+      if (!isKeyUsed[columnKey]) {
+        isKeyUsed[columnKey] = true;
+      }
+    }
+  }
+  entries.forEach(entry => markKeys(entry.metadata));
+  edits.forEach(markKeys);
+  return new Set([...NON_METADATA_KEYS, ...Object.keys(isKeyUsed)]);
+}
+
 /**
  * Returns each column's first non-blank value by column key. A column that is
  * blank in every row is absent. Removed rows are skipped.
  */
-export function findSampleValues({ entries, edits, removedKeys }) {
+export function findSampleValues(content) {
+  const { entries, edits } = content;
+  const editsByIndex =
+    edits.size > 0 ? entries.map(entry => edits.get(entry.key)) : [];
   const samples = {};
-  let pendingKeys = NON_METADATA_KEYS;
-
-  function takeSample(entry, entryEdits, columnKey) {
-    const value = getCellValue(entry, entryEdits, columnKey);
-    if (value !== null) {
-      samples[columnKey] = value;
-      pendingKeys = pendingKeys.filter(key => key !== columnKey);
-    }
-  }
-
-  // Most rows fill few metadata columns, so only the keys that they hold are tried.
-  function takeSamplesOfKeys(entry, entryEdits, valuesByKey) {
-    for (const columnKey in valuesByKey) {
-      if (samples[columnKey] === undefined) {
-        takeSample(entry, entryEdits, columnKey);
+  findCandidateKeys(content).forEach(columnKey => {
+    const readCell = CELL_READERS[columnKey];
+    for (let index = 0; index < entries.length; index++) {
+      const value = readCell(entries[index], editsByIndex[index]);
+      if (value !== null && !isRemoved(content, entries[index])) {
+        samples[columnKey] = value;
+        return;
       }
     }
-  }
-
-  for (const entry of entries) {
-    if (removedKeys.size === 0 || !removedKeys.has(entry.key)) {
-      const entryEdits = edits.size > 0 ? edits.get(entry.key) : undefined;
-      takeSamplesOfKeys(entry, entryEdits, entry.metadata);
-      takeSamplesOfKeys(entry, entryEdits, entryEdits);
-      pendingKeys.forEach(key => takeSample(entry, entryEdits, key));
-    }
-  }
+  });
   return samples;
 }

@@ -1,20 +1,23 @@
-import { getCellValue } from './cellValues';
+import { CELL_READERS } from './cellValues';
 import { foldText } from './foldText';
 import { getRowValues } from './queryCache';
 import { runSteps } from '../runtime/steps';
 
-const METADATA_SEARCH_KEYS = ['title', 'authors', 'tags'];
+const { name: readName, relativePath: readPath } = CELL_READERS;
+const METADATA_READERS = ['title', 'authors', 'tags'].map(
+  columnKey => CELL_READERS[columnKey],
+);
 /** Separates cells and rows. No search term contains it, so no match spans two. */
 const SEPARATOR = ' ';
 
 const searchIndexesByRowTexts = new WeakMap();
 
 function createRowText(entry, entryEdits) {
-  const name = getCellValue(entry, entryEdits, 'name') ?? '';
-  const path = getCellValue(entry, entryEdits, 'relativePath') ?? '';
+  const name = readName(entry, entryEdits) ?? '';
+  const path = readPath(entry, entryEdits) ?? '';
   let text = path.endsWith(name) ? path : name + SEPARATOR + path;
-  for (const columnKey of METADATA_SEARCH_KEYS) {
-    const value = getCellValue(entry, entryEdits, columnKey);
+  for (const readCell of METADATA_READERS) {
+    const value = readCell(entry, entryEdits);
     if (value !== null) {
       text += SEPARATOR + value;
     }

@@ -1,9 +1,8 @@
 import { getCellValue } from './cellValues';
-import { getColumn } from './columns';
 import { sortIndexes } from './mergeSort';
 import { sortByPath } from './pathOrder';
 import { getCachedValue } from './queryCache';
-import { createSortKey, getSortKeys } from './sortKeys';
+import { createSortKeyReader, getSortKeys } from './sortKeys';
 
 const PATH_KEY = 'relativePath';
 
@@ -21,15 +20,17 @@ function compareKeys(first, second) {
 
 /** Defines the ascending order of one column: by cell, then by path, then by index. */
 function createComparator({ entries, edits }, columnKey) {
-  function compareCells(firstIndex, secondIndex, column) {
+  const readCellKey = createSortKeyReader(columnKey);
+  const readPathKey = createSortKeyReader(PATH_KEY);
+  function compareCells(firstIndex, secondIndex, readKey) {
     const [first, second] = [entries[firstIndex], entries[secondIndex]].map(
-      entry => createSortKey(entry, edits.get(entry.key), column),
+      entry => readKey(entry, edits.get(entry.key)),
     );
     return compareKeys(first, second);
   }
   return (firstIndex, secondIndex) =>
-    compareCells(firstIndex, secondIndex, getColumn(columnKey)) ||
-    compareCells(firstIndex, secondIndex, getColumn(PATH_KEY)) ||
+    compareCells(firstIndex, secondIndex, readCellKey) ||
+    compareCells(firstIndex, secondIndex, readPathKey) ||
     firstIndex - secondIndex;
 }
 

@@ -1,4 +1,4 @@
-import { getCellValue } from './cellValues';
+import { CELL_READERS } from './cellValues';
 import { getColumn } from './columns';
 import { foldText } from './foldText';
 import { getRowValues } from './queryCache';
@@ -34,21 +34,27 @@ function createPathKey(path, isDirectory) {
   return segments.map(createDirectoryKey).join('') + fileKey;
 }
 
-export function createSortKey(entry, entryEdits, column) {
-  const value = getCellValue(entry, entryEdits, column.key);
+/** Returns the function that gives the sort key of `(entry, entryEdits)` in one column. */
+export function createSortKeyReader(columnKey) {
+  const readCell = CELL_READERS[columnKey];
+  const { type, group } = getColumn(columnKey);
   // Numbers, times, ISO 8601 strings and hex digests are their own keys.
-  if (value === null || column.type !== 'text' || column.group === 'hash') {
-    return value;
+  if (type !== 'text' || group === 'hash') {
+    return readCell;
   }
-  return column.key === 'relativePath'
-    ? createPathKey(value, entry.isDirectory)
-    : createNaturalKey(value);
+  const createKey =
+    columnKey === 'relativePath' ? createPathKey : createNaturalKey;
+  return (entry, entryEdits) => {
+    const text = readCell(entry, entryEdits);
+    return text === null ? null : createKey(text, entry.isDirectory);
+  };
 }
 
 /** Returns the cached sort key of each entry in one column. */
 export function getSortKeys(content, columnKey) {
-  const column = getColumn(columnKey);
-  return getRowValues(content, `sortKeys:${columnKey}`, (entry, entryEdits) =>
-    createSortKey(entry, entryEdits, column),
+  return getRowValues(
+    content,
+    `sortKeys:${columnKey}`,
+    createSortKeyReader(columnKey),
   );
 }

@@ -1,6 +1,14 @@
-import { getCellValue, getEntryKind } from './cellValues';
+import { CELL_READERS, getEntryKind } from './cellValues';
 
 const LARGEST_ITEM_COUNT = 5;
+
+const {
+  durationSeconds: readDuration,
+  modifiedAt: readModifiedAt,
+  pageCount: readPageCount,
+  relativePath: readPath,
+  sizeBytes: readSize,
+} = CELL_READERS;
 
 const compareSizesDescending = (first, second) =>
   second.sizeBytes - first.sizeBytes;
@@ -10,7 +18,7 @@ function forEachFile(entries, edits, visitFile) {
   const hasEdits = edits.size > 0;
   entries.forEach(entry => {
     const entryEdits = hasEdits ? edits.get(entry.key) : undefined;
-    const kind = getEntryKind(entry, entryEdits);
+    const kind = entryEdits ? getEntryKind(entry, entryEdits) : entry.kind;
     if (kind !== 'directory') {
       visitFile(entry, entryEdits, kind);
     }
@@ -39,7 +47,7 @@ function trackLargestFiles(largestFiles, entry, sizeBytes) {
 export function getTotalSize(entries, edits) {
   let totalSizeBytes = 0;
   forEachFile(entries, edits, (entry, entryEdits) => {
-    totalSizeBytes += getCellValue(entry, entryEdits, 'sizeBytes') ?? 0;
+    totalSizeBytes += readSize(entry, entryEdits) ?? 0;
   });
   return totalSizeBytes;
 }
@@ -62,21 +70,25 @@ export function summarizeEntries(entries, edits) {
   let latestModifiedAt = null;
 
   forEachFile(entries, edits, (entry, entryEdits, kind) => {
-    const sizeBytes = getCellValue(entry, entryEdits, 'sizeBytes') ?? 0;
+    const sizeBytes = readSize(entry, entryEdits) ?? 0;
     fileCount += 1;
     totalSizeBytes += sizeBytes;
-    pageCount += getCellValue(entry, entryEdits, 'pageCount') ?? 0;
-    durationSeconds += getCellValue(entry, entryEdits, 'durationSeconds') ?? 0;
+    pageCount += readPageCount(entry, entryEdits) ?? 0;
+    durationSeconds += readDuration(entry, entryEdits) ?? 0;
     addFileToGroup(totalsByKind, kind, sizeBytes);
     trackLargestFiles(largestFiles, entry, sizeBytes);
 
-    const modifiedAt = getCellValue(entry, entryEdits, 'modifiedAt');
+    const modifiedAt = readModifiedAt(entry, entryEdits);
     if (modifiedAt !== null) {
-      earliestModifiedAt = Math.min(earliestModifiedAt ?? Infinity, modifiedAt);
-      latestModifiedAt = Math.max(latestModifiedAt ?? -Infinity, modifiedAt);
+      if (earliestModifiedAt === null || modifiedAt < earliestModifiedAt) {
+        earliestModifiedAt = modifiedAt;
+      }
+      if (latestModifiedAt === null || modifiedAt > latestModifiedAt) {
+        latestModifiedAt = modifiedAt;
+      }
     }
 
-    const path = getCellValue(entry, entryEdits, 'relativePath') ?? '';
+    const path = readPath(entry, entryEdits) ?? '';
     const separatorIndex = path.indexOf('/');
     if (separatorIndex > 0) {
       const directoryPath = path.slice(0, separatorIndex);

@@ -68,13 +68,6 @@ export function* groupInSteps(items, getKey) {
   return groups;
 }
 
-/** Returns the values of `map`. On Hermes, spreading a large Map takes several times as long. */
-export function getMapValues(map) {
-  const values = [];
-  map.forEach(value => values.push(value));
-  return values;
-}
-
 /** Runs the generator `steps` to its end and returns its result. */
 export function runSteps(steps) {
   let step = steps.next();

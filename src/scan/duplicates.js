@@ -6,7 +6,6 @@ import {
   countInSteps,
   filterInSteps,
   forEachInSteps,
-  getMapValues,
   groupInSteps,
   mapInSteps,
   runStepsInTimeSlices,
@@ -61,7 +60,7 @@ function* groupDuplicates(files) {
     file => file.sha256,
   );
   const groups = [];
-  yield* forEachInSteps(getMapValues(filesByHash), equalFiles => {
+  yield* forEachInSteps(Array.from(filesByHash.values()), equalFiles => {
     if (equalFiles.length > 1) {
       const { sha256, entry } = equalFiles[0];
       const entries = equalFiles.map(file => file.entry);

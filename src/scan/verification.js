@@ -30,6 +30,11 @@ function isPartial({ status, partialReason }) {
   return status === 'error' ? Boolean(partialReason) : status !== 'ready';
 }
 
+/** Picked files have no directory of their own, so their copies may be at any depth. */
+function shouldListSubdirectories({ includeSubdirectories, sourceType }) {
+  return includeSubdirectories || sourceType !== 'directory';
+}
+
 /** Resolves to `{ entries, stopReason }`. */
 async function listCopy({
   services,
@@ -45,7 +50,7 @@ async function listCopy({
     return listEntries({
       fileSystem: services.fileSystem,
       uri,
-      includeSubdirectories: catalogue.includeSubdirectories,
+      includeSubdirectories: shouldListSubdirectories(catalogue),
       kindFilter: catalogue.kindFilter,
       signal,
       onProgress: progress.update,
@@ -134,9 +139,8 @@ function excludeSourceFiles(sequences) {
   });
 }
 
-function hasSkippedSubdirectories({ catalogue, content, source }, copyEntries) {
-  const isDirectoryListed = source !== null || catalogue.sourceUri !== null;
-  if (catalogue.includeSubdirectories || !isDirectoryListed) {
+function hasSkippedSubdirectories({ catalogue, content }, copyEntries) {
+  if (shouldListSubdirectories(catalogue)) {
     return false;
   }
   // A kind filter hides the directory rows that would tell.

@@ -1,3 +1,4 @@
+import { ErrorCode } from '../runtime/errors';
 import { runStepsInTimeSlices } from '../runtime/steps';
 import { getSourceUris, restoreSourceAccess } from '../scan/sourceAccess';
 import { createCatalogueRecord, createRecordPatch } from './catalogueRecord';
@@ -96,10 +97,18 @@ export function createCatalogueActions(context) {
     const catalogues = store
       .getState()
       .catalogues.filter(catalogue => catalogue.id !== id);
-    repository.writeIndex(catalogues, [
-      ...repository.getPendingDeletions(),
-      deletion,
-    ]);
+    try {
+      repository.writeIndex(catalogues, [
+        ...repository.getPendingDeletions(),
+        deletion,
+      ]);
+    } catch (error) {
+      if (error.code !== ErrorCode.DISK_FULL) {
+        throw error;
+      }
+      // Deleting is how the user frees space. completeDeletion then writes the index.
+      repository.deleteStorage(id);
+    }
     store.setState({ catalogues });
     repository.unloadContent(id);
     await completeDeletion(context, deletion);

@@ -1,10 +1,6 @@
 import { indexByKey } from '../catalogue/entry';
 import { createError, ErrorCode } from '../runtime/errors';
-import {
-  filterInSteps,
-  getMapValues,
-  runStepsInTimeSlices,
-} from '../runtime/steps';
+import { filterInSteps, runStepsInTimeSlices } from '../runtime/steps';
 
 /** Returns the Content fields that derive from `entries`. */
 export function* createEntryFields(entries, knownEntriesByKey) {
@@ -31,7 +27,7 @@ export async function readContent(storage, catalogue) {
   }
   return {
     ...(await runStepsInTimeSlices(
-      createEntryFields(getMapValues(entriesByKey), entriesByKey),
+      createEntryFields(Array.from(entriesByKey.values()), entriesByKey),
     )),
     edits: storage.readEdits(),
     removedKeys: storage.readRemovedKeys(),

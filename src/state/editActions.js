@@ -2,7 +2,7 @@ import { getCellValue } from '../catalogue/cellValues';
 import { setColumnsVisible } from '../catalogue/columnLayout';
 import { getColumn } from '../catalogue/columns';
 import { createError, ErrorCode } from '../runtime/errors';
-import { getMapValues, runSteps } from '../runtime/steps';
+import { runSteps } from '../runtime/steps';
 import { createEntryFields } from './content';
 import { findMediaFields, updateCounts } from './totals';
 
@@ -141,7 +141,7 @@ export function createEditActions({ repository }) {
     const entriesByKey = new Map(content.entriesByKey);
     acceptedEntries.forEach(entry => entriesByKey.set(entry.key, entry));
     const entryFields = runSteps(
-      createEntryFields(getMapValues(entriesByKey), entriesByKey),
+      createEntryFields(Array.from(entriesByKey.values()), entriesByKey),
     );
     const acceptedKeys = acceptedEntries.map(entry => entry.key);
     commitContent(id, { ...content, ...entryFields }, acceptedKeys, null, () =>

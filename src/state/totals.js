@@ -1,6 +1,6 @@
 // The fields of the catalogue record that derive from its content.
 import {
-  getCellValue,
+  CELL_READERS,
   getEntryEdits,
   getEntryKind,
 } from '../catalogue/cellValues';
@@ -10,6 +10,7 @@ import { forEachInSteps } from '../runtime/steps';
 
 const ADD = 1;
 const SUBTRACT = -1;
+const readSize = CELL_READERS.sizeBytes;
 
 export const EMPTY_TOTALS = Object.freeze({
   rowCount: 0,
@@ -48,8 +49,7 @@ function countEntry(counts, content, entry, sign) {
     delete kindCounts[kind];
   }
   if (kind !== 'directory') {
-    counts.totalSizeBytes +=
-      sign * (getCellValue(entry, entryEdits, 'sizeBytes') ?? 0);
+    counts.totalSizeBytes += sign * (readSize(entry, entryEdits) ?? 0);
   }
   counts.warningCount += entry.errorCode === null ? 0 : sign;
   counts.hashConflictCount += entry.conflictingHashes === null ? 0 : sign;

@@ -1,5 +1,6 @@
 // The compact form of a run of entries: positional rows over one table of
 // repeated strings. The layout is part of the stored format; see docs/storage.md.
+import { getColumn } from '../catalogue/columns';
 
 const Flag = {
   DIRECTORY: 1,
@@ -83,6 +84,11 @@ export function encodeBlock(entries) {
   return { strings: [...indexesByString.keys()], rows };
 }
 
+/** Returns the columns' own key strings, which Hermes need not hash again to use as property names. */
+function decodeColumnKeys(text) {
+  return text.split(',').map(key => getColumn(key)?.key ?? key);
+}
+
 function decodeMetadata(columnKeys, values) {
   const metadata = {};
   for (let index = 0; index < values.length; index++) {
@@ -103,7 +109,7 @@ export function decodeBlock({ strings, rows }) {
     }
     const relativePath = strings[row[2]].concat(name);
     const uri = strings[row[4]].concat(row[5] === SAME_AS_NAME ? name : row[5]);
-    columnKeysByIndex[row[6]] ??= strings[row[6]].split(',');
+    columnKeysByIndex[row[6]] ??= decodeColumnKeys(strings[row[6]]);
     return {
       key: row[15] ?? (flags & Flag.KEY_IS_URI ? uri : relativePath),
       uri,

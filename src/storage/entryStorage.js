@@ -49,16 +49,19 @@ function* decodeSnapshot(key, text, entriesByKey) {
 }
 
 function* encodeSnapshot(entries, revision) {
-  let text = `[${serializeDocument({ revision, entryCount: entries.length })}`;
+  const parts = [
+    '[',
+    serializeDocument({ revision, entryCount: entries.length }),
+  ];
   for (let start = 0; start < entries.length; start += ENTRIES_PER_BLOCK) {
-    if (start > 0) {
+    const block = encodeBlock(entries.slice(start, start + ENTRIES_PER_BLOCK));
+    parts.push(ELEMENT_SEPARATOR, JSON.stringify(block));
+    if (entries.length > ENTRIES_PER_BLOCK) {
       yield;
     }
-    const block = encodeBlock(entries.slice(start, start + ENTRIES_PER_BLOCK));
-    // Hermes appends in place, whereas a final `join` would copy it all in one step.
-    text += ELEMENT_SEPARATOR + JSON.stringify(block);
   }
-  return text + ']';
+  // One join, because each concatenation would copy the whole snapshot again.
+  return [...parts, ']'].join('');
 }
 
 /** `readEntries` must resolve before the first write. */
