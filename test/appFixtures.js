@@ -1,6 +1,7 @@
 import { getCellValue } from '../src/catalogue/cellValues';
 import { yieldToEventLoop } from '../src/runtime/timeSlicer';
 import { createAppState } from '../src/state/createAppState';
+import { getPaths } from './catalogueFixtures';
 import {
   createDirectorySource,
   createFakeServices,
@@ -19,8 +20,7 @@ export const JPEG_BYTES = Uint8Array.from(
 );
 
 export const getSourcePath = relativePath => `${SOURCE_PATH}/${relativePath}`;
-export const getSortedPaths = entries =>
-  entries.map(entry => entry.relativePath).sort();
+export const getSortedPaths = entries => getPaths(entries).sort();
 
 export function createNumberedFiles(count, prefix = 'file') {
   return Object.fromEntries(
@@ -102,7 +102,7 @@ export async function restartApp({ fakes, id }) {
 }
 
 /** Returns the app with a new catalogue, by default of the source directory with subdirectories. */
-export function createList(contentByRelativePath, options) {
+export function createUnscannedApp(contentByRelativePath, options) {
   const fakes = createSourceFakes(contentByRelativePath);
   const { id } = createAppState(fakes.services).actions.createCatalogue({
     source: createDirectorySource(SOURCE_PATH),
@@ -113,8 +113,8 @@ export function createList(contentByRelativePath, options) {
   return startApp(fakes, id);
 }
 
-export async function createScannedList(contentByRelativePath, options) {
-  const app = createList(contentByRelativePath, options);
+export async function createScannedApp(contentByRelativePath, options) {
+  const app = createUnscannedApp(contentByRelativePath, options);
   await app.scan();
   return app;
 }

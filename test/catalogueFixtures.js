@@ -22,7 +22,7 @@ export const REGIONS = {
 export const PROPERTY_OPTIONS = { seed: 1, numRuns: 500 };
 
 /** Returns a scanned entry with `fields`. A `path` that ends with "/" is a directory. */
-export function createRow(path, fields) {
+export function createScannedEntry(path, fields) {
   const relativePath = path.replace(/\/$/, '');
   const stat = {
     uri: `test://${relativePath}`,
@@ -36,10 +36,12 @@ export function createRow(path, fields) {
   return { ...createEntry(stat, relativePath), readStatus: 'read', ...fields };
 }
 
-/** `rows` holds entries or paths, and `edits` is an object by entry key. */
-export function createRowContent(rows, { edits = {}, removedKeys = [] } = {}) {
+/** `items` holds entries or paths, and `edits` is an object by entry key. */
+export function createContent(items, { edits = {}, removedKeys = [] } = {}) {
   return {
-    entries: rows.map(row => (typeof row === 'string' ? createRow(row) : row)),
+    entries: items.map(item =>
+      typeof item === 'string' ? createScannedEntry(item) : item,
+    ),
     edits: new Map(Object.entries(edits)),
     removedKeys: new Set(removedKeys),
   };

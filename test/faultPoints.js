@@ -4,7 +4,7 @@ import { interceptCalls, startApp } from './appFixtures';
 import { injectFault } from './faultInjection';
 
 /** Returns what the user sees of each row, by name in NFC. */
-export function getRows(app) {
+export function describeEntries(app) {
   const { entries, edits, removedKeys } = app.getContent();
   return entries
     .map(({ name, key, md5, metadata, errorCode }) => ({
@@ -68,7 +68,7 @@ function expectConsistentState(app, restartedApp, { error }) {
   }
   expect(app.getCatalogue()?.status).toBe(restartedApp.getCatalogue()?.status);
   if (app.getCatalogue() !== undefined) {
-    expect(getRows(app)).toEqual(getRows(restartedApp));
+    expect(describeEntries(app)).toEqual(describeEntries(restartedApp));
     expect(app.getCatalogue().rowCount).toBe(
       restartedApp.getCatalogue().rowCount,
     );

@@ -1,53 +1,31 @@
-import { scanSource } from '../src/scan/scanSource';
-import {
-  createDirectorySource,
-  createFakeServices,
-} from './fakes/fakeServices';
+import { createUnscannedApp } from './appFixtures';
+import { createDirectorySource } from './fakes/fakeServices';
 import { getMemoryPath } from './fakes/memoryFileSystem';
 
 export const COPY_SOURCE = createDirectorySource('Copy');
 
 /**
- * Writes `contentByPath` to both Source/ and Copy/ and scans `source`. Resolves
- * to the fakes with the `catalogue` and `content` of that scan.
+ * Writes `contentByPath` to both Source/ and Copy/, calls `setUp(disk)` and scans.
+ * Resolves to the fakes with the `catalogue` and `content` of that scan.
  */
 export async function scanWithCopy(
   contentByPath,
-  {
-    source = createDirectorySource('Source'),
-    setUp = () => {},
-    ...options
-  } = {},
+  { setUp, entryLimit, ...options } = {},
 ) {
-  const fakes = createFakeServices();
-  for (const rootPath of ['Source', 'Copy']) {
-    fakes.disk.createDirectory(rootPath);
-    for (const [path, content] of Object.entries(contentByPath)) {
-      fakes.disk.writeFile(`${rootPath}/${path}`, content);
-    }
-  }
-  setUp(fakes.disk);
-  const scanOptions = {
-    includeSubdirectories: source.type === 'directory',
-    kindFilter: 'all',
+  const app = createUnscannedApp(contentByPath, {
     includeHashes: true,
     ...options,
-  };
-  const { status, partialReason, entries } = await scanSource({
-    services: fakes.services,
-    source,
-    ...scanOptions,
   });
+  app.disk.createDirectory('Copy');
+  for (const [path, content] of Object.entries(contentByPath)) {
+    app.disk.writeFile(`Copy/${path}`, content);
+  }
+  setUp?.(app.disk);
+  await app.scan({ entryLimit });
   return {
-    ...fakes,
-    catalogue: {
-      ...scanOptions,
-      sourceType: source.type,
-      sourceUri: source.uri ?? null,
-      status,
-      partialReason,
-    },
-    content: { entries, edits: new Map(), removedKeys: new Set() },
+    ...app.fakes,
+    catalogue: app.getCatalogue(),
+    content: app.getContent(),
   };
 }
 

@@ -1,9 +1,9 @@
 import { getCellValue, getEntryKind } from '../../src/catalogue/cellValues';
 import { COLUMN_KEYS } from '../../src/catalogue/columns';
 import { createUnreadableEntry } from '../../src/catalogue/entry';
-import { createRow } from '../../test/catalogueFixtures';
+import { createScannedEntry } from '../../test/catalogueFixtures';
 
-const PHOTO = createRow('Trip/beach.jpg', {
+const PHOTO = createScannedEntry('Trip/beach.jpg', {
   metadata: {
     title: 'Beach',
     pixelWidth: 4000,
@@ -63,7 +63,7 @@ describe('getCellValue', () => {
   });
 
   test('a directory has the kind Folder and no size', () => {
-    const entry = createRow('Trip/');
+    const entry = createScannedEntry('Trip/');
     expect(getCellValue(entry, undefined, 'kind')).toBe('Folder');
     expect(getCellValue(entry, undefined, 'sizeBytes')).toBeNull();
   });
@@ -83,7 +83,7 @@ describe('getEntryKind', () => {
   });
 
   test('a directory with an unknown label stays a directory', () => {
-    expect(getEntryKind(createRow('Trip/'), { kind: 'Album' })).toBe(
+    expect(getEntryKind(createScannedEntry('Trip/'), { kind: 'Album' })).toBe(
       'directory',
     );
   });

@@ -4,23 +4,32 @@ import {
   queryEntries,
 } from '../../src/catalogue/query';
 import {
-  createRow,
-  createRowContent,
+  createScannedEntry,
+  createContent,
   getPaths,
 } from '../../test/catalogueFixtures';
 
 const getLocalTime = (day, hour) => new Date(2026, 8, day, hour).getTime();
 
-const ROWS = [
-  createRow('a.pdf', { sizeBytes: 10, modifiedAt: getLocalTime(1, 0) }),
-  createRow('b.jpg', { sizeBytes: 20, modifiedAt: getLocalTime(2, 23) }),
-  createRow('c.jpg', { sizeBytes: 30, modifiedAt: getLocalTime(3, 0) }),
-  createRow('d.mp3', { sizeBytes: null, errorCode: 'accessDenied' }),
-  createRow('e/'),
+const ENTRIES = [
+  createScannedEntry('a.pdf', {
+    sizeBytes: 10,
+    modifiedAt: getLocalTime(1, 0),
+  }),
+  createScannedEntry('b.jpg', {
+    sizeBytes: 20,
+    modifiedAt: getLocalTime(2, 23),
+  }),
+  createScannedEntry('c.jpg', {
+    sizeBytes: 30,
+    modifiedAt: getLocalTime(3, 0),
+  }),
+  createScannedEntry('d.mp3', { sizeBytes: null, errorCode: 'accessDenied' }),
+  createScannedEntry('e/'),
 ];
 
-function filterRows(rows, filter, changes) {
-  const content = createRowContent(rows, changes);
+function filterPaths(rows, filter, changes) {
+  const content = createContent(rows, changes);
   return getPaths(
     queryEntries(content, { ...EMPTY_FILTER, ...filter }, DEFAULT_SORT),
   );
@@ -46,42 +55,44 @@ describe('search', () => {
     ['x (1) [2]*.txt', '(1) [2]*'],
     ['🎉 party.txt', '🎉'],
   ])('finds "%s" by "%s"', (path, searchText) => {
-    expect(filterRows([path, 'zzz'], { searchText })).toEqual([path]);
+    expect(filterPaths([path, 'zzz'], { searchText })).toEqual([path]);
   });
 
   test.each(['title', 'authors', 'tags'])('matches %s', columnKey => {
-    const row = createRow('a', { metadata: { [columnKey]: 'Nocturne' } });
-    expect(filterRows([row, 'b'], { searchText: 'noct' })).toEqual(['a']);
+    const row = createScannedEntry('a', {
+      metadata: { [columnKey]: 'Nocturne' },
+    });
+    expect(filterPaths([row, 'b'], { searchText: 'noct' })).toEqual(['a']);
   });
 
   test('does not match other columns', () => {
-    const row = createRow('a', { metadata: { album: 'Nocturne' } });
-    expect(filterRows([row], { searchText: 'noct' })).toEqual([]);
+    const row = createScannedEntry('a', { metadata: { album: 'Nocturne' } });
+    expect(filterPaths([row], { searchText: 'noct' })).toEqual([]);
   });
 
   test('needs every word', () => {
     expect(
-      filterRows(['one', 'one two', 'two'], { searchText: 'two one' }),
+      filterPaths(['one', 'one two', 'two'], { searchText: 'two one' }),
     ).toEqual(['one two']);
   });
 
   test('does not match across two rows or two cells', () => {
-    const row = createRow('ab', { metadata: { title: 'cd' } });
-    expect(filterRows([row, 'ef'], { searchText: 'bc' })).toEqual([]);
-    expect(filterRows([row, 'ef'], { searchText: 'de' })).toEqual([]);
+    const row = createScannedEntry('ab', { metadata: { title: 'cd' } });
+    expect(filterPaths([row, 'ef'], { searchText: 'bc' })).toEqual([]);
+    expect(filterPaths([row, 'ef'], { searchText: 'de' })).toEqual([]);
   });
 
   test('white space alone matches every row', () => {
-    expect(filterRows(['a', 'b'], { searchText: '  ' })).toEqual(['a', 'b']);
+    expect(filterPaths(['a', 'b'], { searchText: '  ' })).toEqual(['a', 'b']);
   });
 
   test('matches an edited value instead of the scanned one', () => {
-    const rows = [createRow('a', { metadata: { title: 'Old' } })];
+    const rows = [createScannedEntry('a', { metadata: { title: 'Old' } })];
     const changes = { edits: { a: { title: 'Draft', name: 'Renamed' } } };
-    expect(filterRows(rows, { searchText: 'draft renamed' }, changes)).toEqual([
-      'a',
-    ]);
-    expect(filterRows(rows, { searchText: 'old' }, changes)).toEqual([]);
+    expect(filterPaths(rows, { searchText: 'draft renamed' }, changes)).toEqual(
+      ['a'],
+    );
+    expect(filterPaths(rows, { searchText: 'old' }, changes)).toEqual([]);
   });
 });
 
@@ -117,7 +128,7 @@ test.each([
     'b.jpg',
   ],
 ])('filters by %s', (_, filter, expectedPaths) => {
-  expect(filterRows(ROWS, filter).join(' ')).toBe(expectedPaths);
+  expect(filterPaths(ENTRIES, filter).join(' ')).toBe(expectedPaths);
 });
 
 test.each([
@@ -126,11 +137,11 @@ test.each([
   [{ modifiedAt: getLocalTime(20, 0) }, { modifiedFrom: getLocalTime(20, 9) }],
 ])('the edit %j drives the filter', (entryEdits, filter) => {
   const changes = { edits: { 'a.pdf': entryEdits } };
-  expect(filterRows(ROWS, filter, changes)).toEqual(['a.pdf']);
+  expect(filterPaths(ENTRIES, filter, changes)).toEqual(['a.pdf']);
 });
 
 test('a removed row is never returned', () => {
   const filter = { entryKeys: new Set(['a.pdf', 'b.jpg']) };
   const changes = { removedKeys: ['a.pdf', 'gone'] };
-  expect(filterRows(ROWS, filter, changes)).toEqual(['b.jpg']);
+  expect(filterPaths(ENTRIES, filter, changes)).toEqual(['b.jpg']);
 });

@@ -8,8 +8,8 @@ import {
 } from '../../src/catalogue/query';
 import { yieldToEventLoop } from '../../src/runtime/timeSlicer';
 import {
-  createRow,
-  createRowContent,
+  createScannedEntry,
+  createContent,
   getPaths,
   PROPERTY_OPTIONS,
 } from '../../test/catalogueFixtures';
@@ -59,7 +59,7 @@ test('after any edits a cached query equals a fresh one', () => {
   const rowsArbitrary = fc.uniqueArray(
     fc
       .tuple(pathArbitrary, fc.constantFrom('', '/'))
-      .map(parts => createRow(parts.join(''))),
+      .map(parts => createScannedEntry(parts.join(''))),
     { selector: row => row.key, minLength: 1, maxLength: 30, size: 'max' },
   );
   const entryEditsArbitrary = fc.record(
@@ -84,7 +84,7 @@ test('after any edits a cached query equals a fresh one', () => {
 
   fc.assert(
     fc.property(rowsArbitrary, fc.array(stepArbitrary), (rows, steps) => {
-      let content = createRowContent(rows);
+      let content = createContent(rows);
       for (const {
         rowNumber,
         entryEdits,

@@ -1,16 +1,19 @@
 import { findSampleValues } from '../../src/catalogue/sampleValues';
-import { createRow, createRowContent } from '../../test/catalogueFixtures';
+import {
+  createScannedEntry,
+  createContent,
+} from '../../test/catalogueFixtures';
 
-const ROWS = [
-  createRow('Music/'),
-  createRow('a.mp3', { sizeBytes: 0, metadata: { title: 'First' } }),
-  createRow('b.jpg', {
+const ENTRIES = [
+  createScannedEntry('Music/'),
+  createScannedEntry('a.mp3', { sizeBytes: 0, metadata: { title: 'First' } }),
+  createScannedEntry('b.jpg', {
     metadata: { title: 'Second', pixelWidth: 4, pixelHeight: 3 },
   }),
 ];
 
 const findSamples = changes =>
-  findSampleValues(createRowContent(ROWS, changes));
+  findSampleValues(createContent(ENTRIES, changes));
 
 test('finds the first value of each column that has one', () => {
   expect(findSamples()).toEqual({

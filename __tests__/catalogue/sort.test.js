@@ -4,22 +4,22 @@ import {
   queryEntries,
 } from '../../src/catalogue/query';
 import {
-  createRow,
-  createRowContent,
+  createScannedEntry,
+  createContent,
   getPaths,
 } from '../../test/catalogueFixtures';
 
-function sortRows(rows, sort, changes) {
-  const content = createRowContent(rows, changes);
+function sortPaths(rows, sort, changes) {
+  const content = createContent(rows, changes);
   return getPaths(
     queryEntries(content, EMPTY_FILTER, { ...DEFAULT_SORT, ...sort }),
   );
 }
 
 /** Returns rows named a, b, c… that hold `values` in one metadata column. */
-function createRowsWithValues(columnKey, values) {
+function createEntriesWithValues(columnKey, values) {
   return values.map((value, index) =>
-    createRow('abcdef'[index], { metadata: { [columnKey]: value } }),
+    createScannedEntry('abcdef'[index], { metadata: { [columnKey]: value } }),
   );
 }
 
@@ -46,14 +46,14 @@ test.each([
     ['Photos/', 'Photos/a', 'Photos/c', 'photos/', 'photos/b'],
   ],
 ])('the default order puts %s', (_, orderedPaths) => {
-  expect(sortRows([...orderedPaths].reverse())).toEqual(
+  expect(sortPaths([...orderedPaths].reverse())).toEqual(
     orderedPaths.map(path => path.replace(/\/$/, '')),
   );
 });
 
 test('the descending path order keeps directory contents together', () => {
   const rows = ['a/1', 'a b', 'a/2', 'b'];
-  expect(sortRows(rows, { isDescending: true })).toEqual([
+  expect(sortPaths(rows, { isDescending: true })).toEqual([
     'b',
     'a b',
     'a/2',
@@ -69,16 +69,16 @@ test.each([
     ['2026-09-12T15:00:00+09:00', '2026-09-12T14:00:00', '2025-12-31T23:00:00'],
   ],
 ])('sorts %s by its type', (columnKey, descendingValues) => {
-  const rows = createRowsWithValues(columnKey, descendingValues);
-  expect(sortRows(rows, { columnKey })).toEqual(['c', 'b', 'a']);
+  const rows = createEntriesWithValues(columnKey, descendingValues);
+  expect(sortPaths(rows, { columnKey })).toEqual(['c', 'b', 'a']);
 });
 
 test('sorts hashes character by character', () => {
   const rows = [
-    createRow('a', { md5: '2fff' }),
-    createRow('b', { md5: '10aa' }),
+    createScannedEntry('a', { md5: '2fff' }),
+    createScannedEntry('b', { md5: '10aa' }),
   ];
-  expect(sortRows(rows, { columnKey: 'md5' })).toEqual(['b', 'a']);
+  expect(sortPaths(rows, { columnKey: 'md5' })).toEqual(['b', 'a']);
 });
 
 test.each([
@@ -87,28 +87,28 @@ test.each([
 ])(
   'blanks come last when isDescending is %s',
   (isDescending, expectedPaths) => {
-    const rows = createRowsWithValues('pageCount', [
+    const rows = createEntriesWithValues('pageCount', [
       undefined,
       5,
       undefined,
       0,
     ]);
-    expect(sortRows(rows, { columnKey: 'pageCount', isDescending })).toEqual(
+    expect(sortPaths(rows, { columnKey: 'pageCount', isDescending })).toEqual(
       expectedPaths,
     );
   },
 );
 
 test('equal cells are in path order', () => {
-  expect(sortRows(['10.jpg', 'a.mp3', '2.jpg'], { columnKey: 'kind' })).toEqual(
-    ['a.mp3', '2.jpg', '10.jpg'],
-  );
+  expect(
+    sortPaths(['10.jpg', 'a.mp3', '2.jpg'], { columnKey: 'kind' }),
+  ).toEqual(['a.mp3', '2.jpg', '10.jpg']);
 });
 
 test('an edited value sorts with the type of its column', () => {
-  const rows = createRowsWithValues('pageCount', [1, 9, 20]);
+  const rows = createEntriesWithValues('pageCount', [1, 9, 20]);
   const changes = { edits: { a: { pageCount: 10 } } };
-  expect(sortRows(rows, { columnKey: 'pageCount' }, changes)).toEqual([
+  expect(sortPaths(rows, { columnKey: 'pageCount' }, changes)).toEqual([
     'b',
     'a',
     'c',
@@ -116,7 +116,7 @@ test('an edited value sorts with the type of its column', () => {
 });
 
 test('an edited name does not move a row in the path order', () => {
-  expect(sortRows(['a', 'b'], {}, { edits: { a: { name: 'z' } } })).toEqual([
+  expect(sortPaths(['a', 'b'], {}, { edits: { a: { name: 'z' } } })).toEqual([
     'a',
     'b',
   ]);

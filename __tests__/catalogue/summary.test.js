@@ -1,25 +1,25 @@
 import { getTotalSize, summarizeEntries } from '../../src/catalogue/summary';
-import { createRow, getPaths } from '../../test/catalogueFixtures';
+import { createScannedEntry, getPaths } from '../../test/catalogueFixtures';
 
 const NO_EDITS = new Map();
 const ENTRIES = [
-  createRow('Docs/', { modifiedAt: 1 }),
-  createRow('Docs/a.pdf', {
+  createScannedEntry('Docs/', { modifiedAt: 1 }),
+  createScannedEntry('Docs/a.pdf', {
     sizeBytes: 10,
     modifiedAt: 500,
     metadata: { pageCount: 3 },
   }),
-  createRow('Docs/Old/b.pdf', {
+  createScannedEntry('Docs/Old/b.pdf', {
     sizeBytes: 20,
     modifiedAt: 100,
     metadata: { pageCount: 4 },
   }),
-  createRow('Music/c.mp3', {
+  createScannedEntry('Music/c.mp3', {
     sizeBytes: 50,
     modifiedAt: 900,
     metadata: { durationSeconds: 60.5 },
   }),
-  createRow('unreadable.mp3', { sizeBytes: null }),
+  createScannedEntry('unreadable.mp3', { sizeBytes: null }),
 ];
 
 test('counts files and directories apart', () => {
@@ -60,7 +60,7 @@ test('a top-level directory includes everything below it', () => {
 
 test('lists the five largest files', () => {
   const entries = [3, 9, 1, 7, 5, 8, 2].map(sizeBytes =>
-    createRow(`${sizeBytes}`, { sizeBytes }),
+    createScannedEntry(`${sizeBytes}`, { sizeBytes }),
   );
   const { largestEntries } = summarizeEntries(entries, NO_EDITS);
   expect(getPaths(largestEntries)).toEqual(['9', '8', '7', '5', '3']);

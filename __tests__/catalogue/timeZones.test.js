@@ -7,7 +7,7 @@ const SCRIPT = `
   import { createFormatter } from '../../src/catalogue/formatter';
   import { parseCellInput } from '../../src/catalogue/parseCellInput';
   import { DEFAULT_SORT, EMPTY_FILTER, queryEntries } from '../../src/catalogue/query';
-  import { createRow, createRowContent, getPaths, REGIONS } from '../../test/catalogueFixtures';
+  import { createScannedEntry, createContent, getPaths, REGIONS } from '../../test/catalogueFixtures';
 
   const preferences = { dateFormat: 'YYYY-MM-DD', region: REGIONS.uk };
   const formatter = createFormatter(preferences, preferences.region);
@@ -19,9 +19,9 @@ const SCRIPT = `
       return { cell: formatter.formatCell(value, getColumn(key)), input, ...parseInput(key, input) };
     },
     filterByDay(day, times) {
-      const rows = times.map(time => createRow(time, { modifiedAt: Date.parse(time) }));
+      const rows = times.map(time => createScannedEntry(time, { modifiedAt: Date.parse(time) }));
       const filter = { ...EMPTY_FILTER, modifiedFrom: Date.parse(day), modifiedTo: Date.parse(day) };
-      return getPaths(queryEntries(createRowContent(rows), filter, DEFAULT_SORT));
+      return getPaths(queryEntries(createContent(rows), filter, DEFAULT_SORT));
     },
   };
   const [name, ...parameters] = JSON.parse(process.argv[2]);

@@ -11,8 +11,8 @@ const FILES = { a: 'abc', 'Docs/b': 'abc', sameSize: 'xyz', unique: 'longer' };
 
 const scanWithoutHashes = (files, options) =>
   scanWithCopy(files, { includeHashes: false, ...options });
-const findGroupPaths = async list =>
-  (await findDuplicates(list)).groups.map(group => getPaths(group.entries));
+const findGroupPaths = async fixture =>
+  (await findDuplicates(fixture)).groups.map(group => getPaths(group.entries));
 
 test('groups files of identical content with the space that they waste', async () => {
   expect(await findDuplicates(await scanWithoutHashes(FILES))).toMatchObject({
@@ -37,9 +37,9 @@ test('orders groups by wasted space and their files by path', async () => {
 });
 
 test('hashes only files that share a size', async () => {
-  const list = await scanWithoutHashes(FILES);
-  const getHashedPaths = recordHashedPaths(list);
-  await findDuplicates(list);
+  const fixture = await scanWithoutHashes(FILES);
+  const getHashedPaths = recordHashedPaths(fixture);
+  await findDuplicates(fixture);
   expect(getHashedPaths()).toEqual([
     'Source/Docs/b',
     'Source/a',
@@ -48,27 +48,27 @@ test('hashes only files that share a size', async () => {
 });
 
 test('stored hashes need no access to the source', async () => {
-  const list = await scanWithCopy(FILES);
-  list.disk.failPath('Source');
-  expect(await findGroupPaths(list)).toEqual([['a', 'Docs/b']]);
+  const fixture = await scanWithCopy(FILES);
+  fixture.disk.failPath('Source');
+  expect(await findGroupPaths(fixture)).toEqual([['a', 'Docs/b']]);
 });
 
 test('stores no hash', async () => {
-  const list = await scanWithoutHashes(FILES);
-  await findDuplicates(list);
-  expect(list.content.entries.filter(entry => entry.sha256 !== null)).toEqual(
-    [],
-  );
+  const fixture = await scanWithoutHashes(FILES);
+  await findDuplicates(fixture);
+  expect(
+    fixture.content.entries.filter(entry => entry.sha256 !== null),
+  ).toEqual([]);
 });
 
 test('leaves out empty files, directories and links', async () => {
-  const list = await scanWithoutHashes(
+  const fixture = await scanWithoutHashes(
     { 'One/empty': '', 'Two/empty': '', a: 'abc' },
     {
       setUp: disk => disk.writeFile('Source/link', 'abc', { type: 'symlink' }),
     },
   );
-  expect(await findDuplicates(list)).toEqual({
+  expect(await findDuplicates(fixture)).toEqual({
     groups: [],
     wastedBytes: 0,
     uncheckedCount: 0,
@@ -76,53 +76,53 @@ test('leaves out empty files, directories and links', async () => {
 });
 
 test('leaves out removed rows', async () => {
-  const list = await scanWithCopy(FILES);
-  list.content.removedKeys.add('a');
-  expect(await findGroupPaths(list)).toEqual([]);
+  const fixture = await scanWithCopy(FILES);
+  fixture.content.removedKeys.add('a');
+  expect(await findGroupPaths(fixture)).toEqual([]);
 });
 
 test('ignores an edited size', async () => {
-  const list = await scanWithCopy(FILES);
-  list.content.edits.set('a', { sizeBytes: 99 });
-  expect(await findGroupPaths(list)).toEqual([['a', 'Docs/b']]);
+  const fixture = await scanWithCopy(FILES);
+  fixture.content.edits.set('a', { sizeBytes: 99 });
+  expect(await findGroupPaths(fixture)).toEqual([['a', 'Docs/b']]);
 });
 
 test('a file that a rescan found damaged is no duplicate of its intact twin', async () => {
-  const list = await scanWithCopy({ a: 'abc', b: 'abc' });
-  list.content.entries[0].conflictingHashes = { md5: '00', sha256: '00' };
-  expect(await findGroupPaths(list)).toEqual([]);
+  const fixture = await scanWithCopy({ a: 'abc', b: 'abc' });
+  fixture.content.entries[0].conflictingHashes = { md5: '00', sha256: '00' };
+  expect(await findGroupPaths(fixture)).toEqual([]);
 });
 
 test('finds duplicates among picked files', async () => {
   const source = createFilesSource(['Source/a', 'Copy/a']);
-  const list = await scanWithoutHashes(FILES, { source });
-  expect(await findGroupPaths(list)).toEqual([['a', 'a']]);
+  const fixture = await scanWithoutHashes(FILES, { source });
+  expect(await findGroupPaths(fixture)).toEqual([['a', 'a']]);
 });
 
 test.each([
   ['is unreadable', disk => disk.failPath('Source/a')],
   ['has changed since the scan', disk => disk.writeFile('Source/a', 'longer')],
 ])('counts a file that %s as unchecked', async (_, changeDisk) => {
-  const list = await scanWithoutHashes(FILES);
-  changeDisk(list.disk);
-  expect(await findDuplicates(list)).toMatchObject({
+  const fixture = await scanWithoutHashes(FILES);
+  changeDisk(fixture.disk);
+  expect(await findDuplicates(fixture)).toMatchObject({
     groups: [],
     uncheckedCount: 1,
   });
 });
 
 test('counts a file of unknown size as unchecked', async () => {
-  const list = await scanWithoutHashes(FILES, {
+  const fixture = await scanWithoutHashes(FILES, {
     setUp: disk => disk.failPath('Source/unique'),
   });
-  expect((await findDuplicates(list)).uncheckedCount).toBe(1);
+  expect((await findDuplicates(fixture)).uncheckedCount).toBe(1);
 });
 
 test('does not hash photos that would be read without their location', async () => {
-  const list = await scanWithoutHashes({ 'a.jpg': 'abc', 'b.jpg': 'abc' });
-  list.services.photoPermission.isRequiredForMediaFiles = true;
-  list.device.photoStatus = 'refused';
-  expect(await findDuplicates(list)).toMatchObject({
+  const fixture = await scanWithoutHashes({ 'a.jpg': 'abc', 'b.jpg': 'abc' });
+  fixture.services.photoPermission.isRequiredForMediaFiles = true;
+  fixture.device.photoStatus = 'refused';
+  expect(await findDuplicates(fixture)).toMatchObject({
     groups: [],
     uncheckedCount: 2,
   });
@@ -137,12 +137,12 @@ test('reports the totals of the hashing', async () => {
 });
 
 test('rejects when it is cancelled', async () => {
-  const list = await scanWithoutHashes(FILES);
+  const fixture = await scanWithoutHashes(FILES);
   const controller = new AbortController();
-  interceptCalls(list.services.fileSystem, 'computeHashes', () =>
+  interceptCalls(fixture.services.fileSystem, 'computeHashes', () =>
     controller.abort(),
   );
   await expect(
-    findDuplicates({ ...list, signal: controller.signal }),
+    findDuplicates({ ...fixture, signal: controller.signal }),
   ).rejects.toMatchObject({ code: 'cancelled' });
 });

@@ -3,9 +3,9 @@ import { ErrorCode } from '../../src/runtime/errors';
 import {
   ABC_MD5,
   ABC_SHA256,
-  createList,
+  createUnscannedApp,
   createNumberedFiles,
-  createScannedList,
+  createScannedApp,
   getSourcePath,
   interceptCalls,
   JPEG_BYTES,
@@ -17,7 +17,7 @@ import { getMemoryUri } from '../../test/fakes/memoryFileSystem';
 afterEach(() => jest.restoreAllMocks());
 
 test('lists everything, then reads everything, then hashes', async () => {
-  const app = createList(
+  const app = createUnscannedApp(
     { 'a.txt': 'abc', 'Sub/b.txt': 'abc', 'Sub/Deep/c.txt': 'abc' },
     { includeHashes: true },
   );
@@ -32,7 +32,7 @@ test('lists everything, then reads everything, then hashes', async () => {
 });
 
 test('reads the metadata of columns that are hidden', async () => {
-  const app = await createScannedList({ 'a.jpg': JPEG_BYTES });
+  const app = await createScannedApp({ 'a.jpg': JPEG_BYTES });
   expect(app.getCatalogue().hiddenColumns).toContain('pixelWidth');
   expect(app.getCell('a.jpg', 'pixelWidth')).toBe(3);
 });
@@ -43,12 +43,12 @@ test('reads a PNG file that is named .JPG', async () => {
   })
     .png()
     .toBuffer();
-  const app = await createScannedList({ 'a.JPG': pngBytes });
+  const app = await createScannedApp({ 'a.JPG': pngBytes });
   expect(app.getCell('a.JPG', 'dimensions')).toBe('5 × 4');
 });
 
 test('leaves the source as it was', async () => {
-  const app = createList({ 'a.txt': 'abc' }, { includeHashes: true });
+  const app = createUnscannedApp({ 'a.txt': 'abc' }, { includeHashes: true });
   const listSource = () =>
     app.services.fileSystem.listDirectory(getMemoryUri(SOURCE_PATH));
   const expectedStats = await listSource();
@@ -57,12 +57,12 @@ test('leaves the source as it was', async () => {
 });
 
 test('computes no hash by default', async () => {
-  const app = await createScannedList({ 'a.txt': 'abc' });
+  const app = await createScannedApp({ 'a.txt': 'abc' });
   expect(app.getEntry('a.txt')).toMatchObject({ md5: null, sha256: null });
 });
 
 test('the Checksums preset computes both hashes', async () => {
-  const app = await createScannedList(
+  const app = await createScannedApp(
     { 'a.txt': 'abc' },
     { preset: 'checksums' },
   );
@@ -73,7 +73,7 @@ test('the Checksums preset computes both hashes', async () => {
 });
 
 test('hashes turned on later are computed without reading metadata again', async () => {
-  const app = await createScannedList({ 'a.txt': 'abc' });
+  const app = await createScannedApp({ 'a.txt': 'abc' });
   const readRange = jest.spyOn(app.services.fileSystem, 'readRange');
   app.actions.updateCatalogue(app.id, { includeHashes: true });
   await app.scan();
@@ -82,7 +82,7 @@ test('hashes turned on later are computed without reading metadata again', async
 });
 
 test('a symbolic link is listed, and neither opened nor followed', async () => {
-  const app = createList({}, { includeHashes: true });
+  const app = createUnscannedApp({}, { includeHashes: true });
   app.disk.writeFile(getSourcePath('link'), 'target', { type: 'symlink' });
   const readRange = jest.spyOn(app.services.fileSystem, 'readRange');
   await app.scan();
@@ -93,7 +93,7 @@ test('a symbolic link is listed, and neither opened nor followed', async () => {
 });
 
 test('an unreadable file keeps only its name and path, and is a warning', async () => {
-  const app = createList({ 'a.txt': 'abc', 'b.txt': 'abc' });
+  const app = createUnscannedApp({ 'a.txt': 'abc', 'b.txt': 'abc' });
   app.disk.failPath(getSourcePath('a.txt'), ErrorCode.NOT_DOWNLOADED);
   expect(await app.scan()).toMatchObject({ status: 'ready', warningCount: 1 });
   expect(app.getEntry('a.txt')).toMatchObject({
@@ -105,13 +105,13 @@ test('an unreadable file keeps only its name and path, and is a warning', async 
 });
 
 test('an unlistable subdirectory is a warning', async () => {
-  const app = createList({ 'Sub/a.txt': 'abc' });
+  const app = createUnscannedApp({ 'Sub/a.txt': 'abc' });
   app.disk.failPath(getSourcePath('Sub'));
   expect(await app.scan()).toMatchObject({ status: 'ready', warningCount: 1 });
 });
 
 test('a file with damaged metadata keeps its size, date and hashes', async () => {
-  const app = await createScannedList(
+  const app = await createScannedApp(
     { 'a.jpg': JPEG_BYTES.slice(0, 5) },
     { includeHashes: true },
   );
@@ -124,18 +124,18 @@ test('a file with damaged metadata keeps its size, date and hashes', async () =>
 });
 
 test('an empty source gives a ready list without rows', async () => {
-  const app = await restartApp(await createScannedList({}));
+  const app = await restartApp(await createScannedApp({}));
   expect(app.getCatalogue()).toMatchObject({ status: 'ready', rowCount: 0 });
 });
 
 test('a source that cannot be listed gives status "error"', async () => {
-  const app = createList({ 'a.txt': 'abc' });
+  const app = createUnscannedApp({ 'a.txt': 'abc' });
   app.disk.failPath(SOURCE_PATH);
   expect((await app.scan()).status).toBe('error');
 });
 
 test('the record holds the totals that Home shows', async () => {
-  const app = await createScannedList({
+  const app = await createScannedApp({
     'z.jpg': JPEG_BYTES,
     'b.jpg': JPEG_BYTES,
     'Sub/c.txt': 'abc',
@@ -149,7 +149,7 @@ test('the record holds the totals that Home shows', async () => {
 });
 
 test('a double tap starts one scan', async () => {
-  const app = createList({ 'a.txt': 'abc' });
+  const app = createUnscannedApp({ 'a.txt': 'abc' });
   const listDirectory = jest.spyOn(app.services.fileSystem, 'listDirectory');
   const results = await Promise.all([app.scan(), app.scan()]);
   expect(results[1]).toBe(results[0]);
@@ -158,7 +158,9 @@ test('a double tap starts one scan', async () => {
 
 describe('progress', () => {
   async function recordProgress(clockStepMs) {
-    const app = createList(createNumberedFiles(20), { includeHashes: true });
+    const app = createUnscannedApp(createNumberedFiles(20), {
+      includeHashes: true,
+    });
     let currentTime = 0;
     jest
       .spyOn(Date, 'now')
@@ -197,7 +199,7 @@ describe('the limit of 50,000 rows', () => {
   ])(
     '%d files give status %s',
     async (fileCount, status, partialReason, unfinishedPaths) => {
-      const app = await createScannedList(createNumberedFiles(fileCount));
+      const app = await createScannedApp(createNumberedFiles(fileCount));
       expect(app.getCatalogue()).toMatchObject({
         rowCount: 50000,
         status,

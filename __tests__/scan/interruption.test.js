@@ -1,7 +1,7 @@
 import { ErrorCode } from '../../src/runtime/errors';
 import {
   ABC_MD5,
-  createList,
+  createUnscannedApp,
   createNumberedFiles,
   interceptCall,
   interceptCalls,
@@ -21,7 +21,7 @@ const isRead = entry => entry.readStatus === 'read';
 const isHashed = entry => entry.md5 === ABC_MD5;
 
 async function scanUntilCancelled(operationName, options) {
-  const app = createList(createNumberedFiles(FILE_COUNT), options);
+  const app = createUnscannedApp(createNumberedFiles(FILE_COUNT), options);
   const controller = new AbortController();
   const spy = interceptCall(app.services.fileSystem, operationName, 20, () =>
     controller.abort(),
@@ -50,7 +50,7 @@ describe('Cancel', () => {
   });
 
   test('does not wait for a read that never completes', async () => {
-    const app = createList({ 'a.txt': 'abc' });
+    const app = createUnscannedApp({ 'a.txt': 'abc' });
     const controller = new AbortController();
     app.services.fileSystem.readRange = () =>
       new Promise(() => controller.abort());
@@ -59,7 +59,7 @@ describe('Cancel', () => {
   });
 
   test('before the scan starts gives an empty partial list', async () => {
-    const app = createList({ 'a.txt': 'abc' });
+    const app = createUnscannedApp({ 'a.txt': 'abc' });
     await app.scan({ signal: AbortSignal.abort() });
     expect(app.getCatalogue()).toMatchObject({
       status: 'partial',
@@ -84,7 +84,7 @@ describe('Continue', () => {
 });
 
 test('losing the source stops as partial and marks no file unreadable', async () => {
-  const app = createList(createNumberedFiles(FILE_COUNT));
+  const app = createUnscannedApp(createNumberedFiles(FILE_COUNT));
   interceptCall(app.services.fileSystem, 'readRange', 20, () =>
     app.disk.failPath(SOURCE_PATH),
   );
@@ -114,7 +114,7 @@ describe('when the app is closed during a scan', () => {
 
   test('it reopens as partial, with the checkpointed rows', async () => {
     const app = await closeAppAtRead(
-      createList(createNumberedFiles(1200)),
+      createUnscannedApp(createNumberedFiles(1200)),
       1100,
     );
     expect(app.getCatalogue()).toMatchObject({
@@ -129,7 +129,7 @@ describe('when the app is closed during a scan', () => {
     let currentTime = Date.now();
     jest.spyOn(Date, 'now').mockImplementation(() => currentTime);
     const app = await closeAppAtRead(
-      createList(createNumberedFiles(FILE_COUNT)),
+      createUnscannedApp(createNumberedFiles(FILE_COUNT)),
       30,
       () => (currentTime += 10000),
     );
@@ -138,7 +138,7 @@ describe('when the app is closed during a scan', () => {
 });
 
 test('a full disk rejects the scan and keeps the saved rows', async () => {
-  const { fakes, id } = createList(createNumberedFiles(600));
+  const { fakes, id } = createUnscannedApp(createNumberedFiles(600));
   let isDiskFull = false;
   failStoreWrites(fakes.services, () => isDiskFull);
   const app = startApp(fakes, id);

@@ -1,17 +1,20 @@
 import sharp from 'sharp';
 import {
   ABC_MD5,
-  createList,
+  createUnscannedApp,
   JPEG_BYTES,
   restartApp,
 } from '../../test/appFixtures';
 
 const MD5_PATTERN = /^[0-9a-f]{32}$/;
 
-function createAndroidList(photoStatus, files) {
-  const app = createList(files ?? { 'a.jpg': JPEG_BYTES, 'b.txt': 'abc' }, {
-    includeHashes: true,
-  });
+function createAndroidApp(photoStatus, files) {
+  const app = createUnscannedApp(
+    files ?? { 'a.jpg': JPEG_BYTES, 'b.txt': 'abc' },
+    {
+      includeHashes: true,
+    },
+  );
   app.services.photoPermission.isRequiredForMediaFiles = true;
   app.device.photoStatus = photoStatus;
   return app;
@@ -34,7 +37,7 @@ function createPhotoWithLocation() {
 }
 
 test('explains and requests the permission before reading any file', async () => {
-  const app = createAndroidList('undetermined');
+  const app = createAndroidApp('undetermined');
   const readRange = jest.spyOn(app.services.fileSystem, 'readRange');
   const confirmMediaAccess = jest.fn(
     async () => readRange.mock.calls.length === 0,
@@ -51,19 +54,19 @@ test.each([
   ['a permission that was granted', 'granted', undefined],
 ])('does not ask for %s', async (_, photoStatus, files) => {
   const confirmMediaAccess = jest.fn();
-  await createAndroidList(photoStatus, files).scan({ confirmMediaAccess });
+  await createAndroidApp(photoStatus, files).scan({ confirmMediaAccess });
   expect(confirmMediaAccess).not.toHaveBeenCalled();
 });
 
 test('declining the explanation shows no system dialog', async () => {
-  const app = createAndroidList('undetermined');
+  const app = createAndroidApp('undetermined');
   await app.scan({ confirmMediaAccess: async () => false });
   expect(app.device.photoStatus).toBe('undetermined');
   expect(app.getCatalogue().isLocationRedacted).toBe(true);
 });
 
 test('after a refusal, photos and videos get no hash and other files do', async () => {
-  const app = createAndroidList('undetermined', {
+  const app = createAndroidApp('undetermined', {
     'a.jpg': JPEG_BYTES,
     'b.txt': 'abc',
     'c.mp4': 'abc',
@@ -79,7 +82,7 @@ test('after a refusal, photos and videos get no hash and other files do', async 
 });
 
 test('the location and the hash are filled once access is granted', async () => {
-  const app = createAndroidList('refused', {
+  const app = createAndroidApp('refused', {
     'a.jpg': await createPhotoWithLocation(),
   });
   await app.scan();
@@ -94,7 +97,7 @@ test('the location and the hash are filled once access is granted', async () => 
 });
 
 test('revoking access keeps the stored hash and compares no redacted bytes with it', async () => {
-  const app = createAndroidList('granted', { 'a.jpg': JPEG_BYTES });
+  const app = createAndroidApp('granted', { 'a.jpg': JPEG_BYTES });
   await app.scan();
   const { md5 } = app.getEntry('a.jpg');
   app.device.photoStatus = 'refused';
@@ -105,14 +108,14 @@ test('revoking access keeps the stored hash and compares no redacted bytes with 
 });
 
 test('a failing permission check counts as a refusal', async () => {
-  const app = createAndroidList('granted');
+  const app = createAndroidApp('granted');
   app.services.photoPermission.getStatus = () => Promise.reject(new Error());
   await app.scan();
   expect(app.getEntry('a.jpg').md5).toBeNull();
 });
 
 test('where the system redacts nothing, the permission is irrelevant', async () => {
-  const app = createAndroidList('refused');
+  const app = createAndroidApp('refused');
   app.services.photoPermission.isRequiredForMediaFiles = false;
   await app.scan();
   expect(app.getEntry('a.jpg').md5).toMatch(MD5_PATTERN);

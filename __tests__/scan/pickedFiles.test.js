@@ -1,8 +1,8 @@
 import { ErrorCode } from '../../src/runtime/errors';
 import {
-  createList,
+  createUnscannedApp,
   createNumberedFiles,
-  createScannedList,
+  createScannedApp,
   getSourcePath,
   interceptCall,
   JPEG_BYTES,
@@ -18,18 +18,21 @@ const FILES = { 'One/a.txt': 'abc', 'One/b.txt': 'abc', 'Two/c.txt': 'abc' };
 
 const getKey = relativePath => getMemoryUri(getSourcePath(relativePath));
 
-function createPickedList(files = FILES, pickOptions, options) {
+function createPickedFilesApp(files = FILES, pickOptions, options) {
   const source = pickFiles(Object.keys(files), pickOptions);
-  return createScannedList(files, { source, ...options });
+  return createScannedApp(files, { source, ...options });
 }
 
 test('the path of a picked file is its name', async () => {
-  const app = await createPickedList();
+  const app = await createPickedFilesApp();
   expect(app.getPaths()).toEqual(['a.txt', 'b.txt', 'c.txt']);
 });
 
 test('files with the same name are separate rows with separate edits', async () => {
-  const app = await createPickedList({ 'One/a.txt': '1', 'Two/a.txt': '2' });
+  const app = await createPickedFilesApp({
+    'One/a.txt': '1',
+    'Two/a.txt': '2',
+  });
   app.actions.setEdit(app.id, getKey('Two/a.txt'), 'title', 'Second');
   await app.rescan();
   const { entries, edits } = (await restartApp(app)).getContent();
@@ -41,12 +44,12 @@ test('files with the same name are separate rows with separate edits', async () 
 
 test('the kind filter applies', async () => {
   const files = { ...FILES, 'photo.jpg': JPEG_BYTES };
-  const app = await createPickedList(files, {}, { kindFilter: 'image' });
+  const app = await createPickedFilesApp(files, {}, { kindFilter: 'image' });
   expect(app.getPaths()).toEqual(['photo.jpg']);
 });
 
 test('a file that cannot be found right after the pick is an unreadable row', async () => {
-  const app = await createScannedList(FILES, {
+  const app = await createScannedApp(FILES, {
     source: pickFiles(['One/a.txt', 'Two/a.txt']),
   });
   expect(app.getCatalogue()).toMatchObject({ rowCount: 2, warningCount: 1 });
@@ -54,7 +57,9 @@ test('a file that cannot be found right after the pick is an unreadable row', as
 
 test('losing all the files while reading marks none unreadable', async () => {
   const files = createNumberedFiles(30);
-  const app = createList(files, { source: pickFiles(Object.keys(files)) });
+  const app = createUnscannedApp(files, {
+    source: pickFiles(Object.keys(files)),
+  });
   interceptCall(app.services.fileSystem, 'readRange', 10, () =>
     app.disk.failPath(SOURCE_PATH),
   );
@@ -66,7 +71,7 @@ test('losing all the files while reading marks none unreadable', async () => {
 
 describe('Add files', () => {
   test('adds the new files once and keeps them for later rescans', async () => {
-    const app = await createPickedList();
+    const app = await createPickedFilesApp();
     app.disk.writeFile(getSourcePath('d.txt'), 'abc');
     const source = pickFiles(['One/a.txt', 'd.txt']);
     expect((await app.scan({ mode: 'add', source })).addedCount).toBe(1);
@@ -81,14 +86,14 @@ describe('Add files', () => {
   });
 
   test('keeps a file of equal name and size as a separate row', async () => {
-    const app = await createPickedList();
+    const app = await createPickedFilesApp();
     app.disk.writeFile(getSourcePath('Two/a.txt'), 'xyz');
     await app.scan({ mode: 'add', source: pickFiles(['Two/a.txt']) });
     expect(app.getPaths()).toEqual(['a.txt', 'a.txt', 'b.txt', 'c.txt']);
   });
 
   test('leaves the rows whose access has lapsed without a warning', async () => {
-    const app = await createPickedList(FILES, { isAccessTemporary: true });
+    const app = await createPickedFilesApp(FILES, { isAccessTemporary: true });
     app.disk.failPath(SOURCE_PATH);
     app.disk.writeFile('New/d.txt', 'abc');
     const source = createFilesSource(['New/d.txt']);
@@ -100,7 +105,7 @@ describe('Add files', () => {
   });
 
   test('drops no row', async () => {
-    const app = await createPickedList();
+    const app = await createPickedFilesApp();
     app.disk.removePath(getSourcePath('Two'));
     await app.scan({ mode: 'add', source: pickFiles(['One/a.txt']) });
     expect(app.getPaths()).toContain('c.txt');
@@ -109,7 +114,7 @@ describe('Add files', () => {
 
 describe('Rescan', () => {
   test('drops a file that is known to be gone, and only once', async () => {
-    const app = await createPickedList();
+    const app = await createPickedFilesApp();
     app.disk.removePath(getSourcePath('Two/c.txt'));
     expect((await app.rescan()).missingPaths).toEqual(['c.txt']);
     expect(await app.rescan()).toMatchObject({
@@ -119,7 +124,7 @@ describe('Rescan', () => {
   });
 
   test('brings a file back with its edit', async () => {
-    const app = await createPickedList();
+    const app = await createPickedFilesApp();
     app.actions.setEdit(app.id, getKey('Two/c.txt'), 'title', 'Draft');
     app.disk.removePath(getSourcePath('Two/c.txt'));
     await app.rescan();
@@ -129,7 +134,7 @@ describe('Rescan', () => {
   });
 
   test('keeps the values of a file whose access has lapsed, as a warning', async () => {
-    const app = await createPickedList();
+    const app = await createPickedFilesApp();
     app.disk.failPath(getSourcePath('Two'));
     expect(await app.rescan()).toMatchObject({
       status: 'ready',
@@ -142,7 +147,7 @@ describe('Rescan', () => {
   });
 
   test('gives status "error" when access to every file has lapsed', async () => {
-    const app = await createPickedList();
+    const app = await createPickedFilesApp();
     app.disk.failPath(SOURCE_PATH);
     expect((await app.rescan()).status).toBe('error');
     expect(app.getCatalogue().rowCount).toBe(3);
@@ -156,14 +161,14 @@ describe('picking the files again', () => {
     return app.scan({ mode: 'reconnect', source });
   }
 
-  async function createEditedList(pickOptions) {
-    const app = await createPickedList(FILES, pickOptions);
+  async function createEditedApp(pickOptions) {
+    const app = await createPickedFilesApp(FILES, pickOptions);
     app.actions.setEdit(app.id, getKey('One/a.txt'), 'title', 'Draft');
     return app;
   }
 
   test('matches by name and size, and keeps the edit', async () => {
-    const app = await createEditedList();
+    const app = await createEditedApp();
     app.disk.failPath(SOURCE_PATH);
     expect(await reconnect(app, { 'New/a.txt': 'abc' })).toMatchObject({
       status: 'ready',
@@ -175,7 +180,7 @@ describe('picking the files again', () => {
   });
 
   test('replaces temporary access that has not yet lapsed', async () => {
-    const app = await createEditedList({ isAccessTemporary: true });
+    const app = await createEditedApp({ isAccessTemporary: true });
     await reconnect(app, {
       'New/a.txt': 'abc',
       'New/b.txt': 'abc',
@@ -191,7 +196,7 @@ describe('picking the files again', () => {
     ['another size', { 'New/a.txt': 'abcdef' }],
     ['two candidates', { 'New/a.txt': 'abc', 'Newer/a.txt': 'abc' }],
   ])('leaves the edit with its row given %s', async (_, contentByPath) => {
-    const app = await createEditedList();
+    const app = await createEditedApp();
     app.disk.failPath(SOURCE_PATH);
     await reconnect(app, contentByPath);
     expect([...app.getContent().edits.keys()]).toEqual([getKey('One/a.txt')]);
@@ -199,18 +204,18 @@ describe('picking the files again', () => {
   });
 
   describe('with two files of equal name and size', () => {
-    const createTwoFileCatalogue = () =>
-      createPickedList({ 'One/a.txt': 'abc', 'Two/a.txt': 'xyz' });
+    const createTwoFileApp = () =>
+      createPickedFilesApp({ 'One/a.txt': 'abc', 'Two/a.txt': 'xyz' });
     const getEditedKeys = app => [...app.getContent().edits.keys()];
 
     test('adds no row', async () => {
-      const app = await createTwoFileCatalogue();
+      const app = await createTwoFileApp();
       await reconnect(app, { 'New/a.txt': 'abc', 'Newer/a.txt': 'xyz' });
       expect(app.getPaths()).toEqual(['a.txt', 'a.txt']);
     });
 
     test('moves an edit to the only file of equal modification time', async () => {
-      const app = await createTwoFileCatalogue();
+      const app = await createTwoFileApp();
       const attributes = { modifiedAt: LATER_TIME };
       app.disk.writeFile(getSourcePath('One/a.txt'), 'abc', attributes);
       await app.rescan();
@@ -223,7 +228,7 @@ describe('picking the files again', () => {
     });
 
     test('leaves an edit with its row if the times are equal too', async () => {
-      const app = await createTwoFileCatalogue();
+      const app = await createTwoFileApp();
       app.actions.setEdit(app.id, getKey('One/a.txt'), 'title', 'Draft');
       await reconnect(app, { 'New/a.txt': 'abc', 'Newer/a.txt': 'xyz' });
       expect(getEditedKeys(app)).toEqual([getKey('One/a.txt')]);
@@ -231,7 +236,7 @@ describe('picking the files again', () => {
   });
 
   test('gives the edit of a dropped row to the file at its new location', async () => {
-    const app = await createEditedList();
+    const app = await createEditedApp();
     app.disk.removePath(getSourcePath('One/a.txt'));
     await app.rescan();
     await reconnect(app, { 'New/a.txt': 'abc' });
@@ -243,7 +248,7 @@ describe('temporary access', () => {
   async function scanPhotos(isAccessTemporary) {
     const files = { 'a.jpg': JPEG_BYTES, 'damaged.jpg': 'abc', 'b.txt': 'abc' };
     const source = pickFiles(Object.keys(files), { isAccessTemporary });
-    const app = createList(files, { source });
+    const app = createUnscannedApp(files, { source });
     const createThumbnail = jest.spyOn(
       app.services.thumbnailGenerator,
       'createThumbnail',

@@ -1,7 +1,7 @@
 import { scanSource } from '../../src/scan/scanSource';
 import {
   createNumberedFiles,
-  createScannedList,
+  createScannedApp,
   getSortedPaths,
   getSourcePath,
   interceptCall,
@@ -25,7 +25,7 @@ const removeFiles = (app, relativePaths) =>
   relativePaths.map(getSourcePath).forEach(app.disk.removePath);
 
 test('reports the added, changed and missing files', async () => {
-  const app = await createScannedList(TREE);
+  const app = await createScannedApp(TREE);
   app.disk.writeFile(getSourcePath('new.txt'), 'abc');
   app.disk.writeFile(getSourcePath('a.txt'), 'abcdef');
   app.disk.writeFile(getSourcePath('b.txt'), 'xyz', { modifiedAt: LATER_TIME });
@@ -41,20 +41,20 @@ test('reports the added, changed and missing files', async () => {
 });
 
 test('drops the descendants of a directory that is gone', async () => {
-  const app = await createScannedList(TREE);
+  const app = await createScannedApp(TREE);
   removeFiles(app, ['Sub']);
   expect((await app.rescan()).missingPaths).toEqual(['Sub', 'Sub/d.txt']);
 });
 
 test('does not count a removed row as missing', async () => {
-  const app = await createScannedList(TREE);
+  const app = await createScannedApp(TREE);
   app.actions.removeEntries(app.id, ['c.txt']);
   removeFiles(app, ['c.txt']);
   expect((await app.rescan()).missingCount).toBe(0);
 });
 
 test('applies a changed kind filter', async () => {
-  const app = await createScannedList(TREE, { kindFilter: 'image' });
+  const app = await createScannedApp(TREE, { kindFilter: 'image' });
   app.actions.updateCatalogue(app.id, { kindFilter: 'all' });
   await app.rescan();
   expect(app.getPaths()).toEqual(TREE_PATHS);
@@ -62,7 +62,7 @@ test('applies a changed kind filter', async () => {
 
 describe('unchanged files', () => {
   test('are not opened, and the entries are not saved again', async () => {
-    const app = await createScannedList(TREE);
+    const app = await createScannedApp(TREE);
     const { entries } = app.getContent();
     const storedValues = new Map(app.getStoredValues());
     const readRange = jest.spyOn(app.services.fileSystem, 'readRange');
@@ -73,7 +73,7 @@ describe('unchanged files', () => {
   });
 
   test('are read again if the provider gives no modification time', async () => {
-    const app = await createScannedList({});
+    const app = await createScannedApp({});
     const writePhoto = bytes =>
       app.disk.writeFile(getSourcePath('a.jpg'), bytes, { modifiedAt: null });
     writePhoto(JPEG_BYTES);
@@ -85,14 +85,14 @@ describe('unchanged files', () => {
 });
 
 test('a changed file loses its old metadata', async () => {
-  const app = await createScannedList(TREE);
+  const app = await createScannedApp(TREE);
   app.disk.writeFile(getSourcePath('photo.jpg'), 'no longer a picture');
   await app.rescan();
   expect(app.getCell('photo.jpg', 'pixelWidth')).toBeNull();
 });
 
 test('an unreadable file is tried again', async () => {
-  const app = await createScannedList({});
+  const app = await createScannedApp({});
   app.disk.writeFile(getSourcePath('a.txt'), 'abc');
   app.disk.failPath(getSourcePath('a.txt'));
   await app.rescan();
@@ -103,7 +103,7 @@ test('an unreadable file is tried again', async () => {
 
 describe('nothing is dropped', () => {
   test('when the rescan is cancelled while reading', async () => {
-    const app = await createScannedList(TREE);
+    const app = await createScannedApp(TREE);
     removeFiles(app, ['c.txt']);
     app.disk.writeFile(getSourcePath('a.txt'), 'changed');
     const controller = new AbortController();
@@ -116,21 +116,21 @@ describe('nothing is dropped', () => {
   });
 
   test('below a subdirectory that cannot be listed', async () => {
-    const app = await createScannedList(TREE);
+    const app = await createScannedApp(TREE);
     app.disk.failPath(getSourcePath('Sub'));
     expect((await app.rescan()).warningCount).toBe(1);
     expect(app.getCell('Sub/d.txt', 'sizeBytes')).toBe(3);
   });
 
   test('when the drive is unplugged', async () => {
-    const app = await createScannedList(TREE);
+    const app = await createScannedApp(TREE);
     app.disk.removePath(SOURCE_PATH);
     expect((await app.rescan()).status).toBe('error');
     expect((await restartApp(app)).getPaths()).toEqual(TREE_PATHS);
   });
 
   test('when the drive is unplugged during the listing', async () => {
-    const app = await createScannedList(TREE);
+    const app = await createScannedApp(TREE);
     removeFiles(app, ['c.txt']);
     interceptCall(app.services.fileSystem, 'listDirectory', 2, () =>
       app.disk.failPath(SOURCE_PATH),
@@ -141,7 +141,7 @@ describe('nothing is dropped', () => {
 });
 
 test('the warning row of a filtered list goes without being reported missing', async () => {
-  const app = await createScannedList(TREE, { kindFilter: 'image' });
+  const app = await createScannedApp(TREE, { kindFilter: 'image' });
   app.disk.failPath(getSourcePath('Sub'));
   await app.rescan();
   app.disk.restorePath(getSourcePath('Sub'));
@@ -154,7 +154,7 @@ test('the warning row of a filtered list goes without being reported missing', a
 
 describe('the question before dropping rows', () => {
   async function rescanWithout(relativePaths, isConfirmed) {
-    const app = await createScannedList(TREE);
+    const app = await createScannedApp(TREE);
     removeFiles(app, relativePaths);
     const confirmDrop = jest.fn(async () => isConfirmed);
     return { app, confirmDrop, result: await app.rescan({ confirmDrop }) };
@@ -188,7 +188,7 @@ describe('the question before dropping rows', () => {
 });
 
 test('at the limit, new files do not displace rows or exceed it', async () => {
-  const app = await createScannedList(createNumberedFiles(3));
+  const app = await createScannedApp(createNumberedFiles(3));
   app.disk.writeFile(getSourcePath('a.txt'), 'sorts first');
   const result = await scanSource({
     services: app.services,
@@ -203,7 +203,7 @@ test('at the limit, new files do not displace rows or exceed it', async () => {
 
 describe('picking the directory again', () => {
   async function loseSource() {
-    const app = await createScannedList(TREE);
+    const app = await createScannedApp(TREE);
     app.actions.setEdit(app.id, 'a.txt', 'title', 'Draft');
     app.disk.failPath(SOURCE_PATH);
     await app.rescan();

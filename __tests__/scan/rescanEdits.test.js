@@ -1,6 +1,6 @@
 import {
   createNumberedFiles,
-  createScannedList,
+  createScannedApp,
   getSourcePath,
   restartApp,
 } from '../../test/appFixtures';
@@ -10,8 +10,8 @@ const COMPOSED_NAME = '\u1ec7.txt';
 const DECOMPOSED_NAME = 'e\u0323\u0302.txt';
 const REORDERED_NAME = 'e\u0302\u0323.txt';
 
-async function createEditedList(name) {
-  const app = await createScannedList({
+async function createEditedApp(name) {
+  const app = await createScannedApp({
     ...createNumberedFiles(4),
     [name]: 'abc',
   });
@@ -28,14 +28,14 @@ function replaceFile(app, name, newNames) {
 }
 
 test('an edit stays when its file changes', async () => {
-  const app = await createEditedList('a.txt');
+  const app = await createEditedApp('a.txt');
   app.disk.writeFile(getSourcePath('a.txt'), 'abcdef');
   await app.rescan();
   expect(app.getCell('a.txt', 'title')).toBe('Draft');
 });
 
 test('an edit applies again when its file returns', async () => {
-  const app = await createEditedList('a.txt');
+  const app = await createEditedApp('a.txt');
   await replaceFile(app, 'a.txt', []);
   const restartedApp = await restartApp(app);
   await replaceFile(restartedApp, 'a.txt', ['a.txt']);
@@ -43,7 +43,7 @@ test('an edit applies again when its file returns', async () => {
 });
 
 test('a removal applies again when its file returns', async () => {
-  const app = await createEditedList('a.txt');
+  const app = await createEditedApp('a.txt');
   app.actions.removeEntries(app.id, ['a.txt']);
   await replaceFile(app, 'a.txt', []);
   await replaceFile(app, 'a.txt', ['a.txt']);
@@ -51,21 +51,21 @@ test('a removal applies again when its file returns', async () => {
 });
 
 test('an edit does not move to a name that differs in letter case', async () => {
-  const app = await createEditedList('a.txt');
+  const app = await createEditedApp('a.txt');
   await replaceFile(app, 'a.txt', ['A.txt']);
   expect(app.getCell('A.txt', 'title')).toBeNull();
 });
 
 describe('when a name changes its Unicode normalisation', () => {
   test('the row is neither missing nor added', async () => {
-    const app = await createEditedList(COMPOSED_NAME);
+    const app = await createEditedApp(COMPOSED_NAME);
     expect(
       await replaceFile(app, COMPOSED_NAME, [DECOMPOSED_NAME]),
     ).toMatchObject({ addedCount: 0, changedCount: 0, missingCount: 0 });
   });
 
   test('the edit and the removal follow', async () => {
-    const app = await createEditedList(COMPOSED_NAME);
+    const app = await createEditedApp(COMPOSED_NAME);
     app.actions.removeEntries(app.id, [COMPOSED_NAME]);
     await replaceFile(app, COMPOSED_NAME, [DECOMPOSED_NAME]);
     const { edits, removedKeys } = (await restartApp(app)).getContent();
@@ -74,14 +74,14 @@ describe('when a name changes its Unicode normalisation', () => {
   });
 
   test('the edit follows a file that returns after being dropped', async () => {
-    const app = await createEditedList(COMPOSED_NAME);
+    const app = await createEditedApp(COMPOSED_NAME);
     await replaceFile(app, COMPOSED_NAME, []);
     await replaceFile(app, COMPOSED_NAME, [DECOMPOSED_NAME]);
     expect(app.getCell(DECOMPOSED_NAME, 'title')).toBe('Draft');
   });
 
   test('the edit follows a directory that can no longer be listed', async () => {
-    const app = await createScannedList({
+    const app = await createScannedApp({
       'caf\u00e9/a.txt': 'abc',
       'b.txt': 'abc',
     });
@@ -94,13 +94,13 @@ describe('when a name changes its Unicode normalisation', () => {
   });
 
   test('the edit follows neither of two matching rows', async () => {
-    const app = await createEditedList(COMPOSED_NAME);
+    const app = await createEditedApp(COMPOSED_NAME);
     await replaceFile(app, COMPOSED_NAME, [DECOMPOSED_NAME, REORDERED_NAME]);
     expect([...app.getContent().edits.keys()]).toEqual([COMPOSED_NAME]);
   });
 
   test('the edit does not move to a row that already existed', async () => {
-    const app = await createEditedList(COMPOSED_NAME);
+    const app = await createEditedApp(COMPOSED_NAME);
     await replaceFile(app, DECOMPOSED_NAME, [DECOMPOSED_NAME]);
     await replaceFile(app, COMPOSED_NAME, []);
     expect(app.getCell(DECOMPOSED_NAME, 'title')).toBeNull();
@@ -108,7 +108,7 @@ describe('when a name changes its Unicode normalisation', () => {
 });
 
 test('an edit stays with its file while another one takes the same name and leaves', async () => {
-  const app = await createEditedList('a.txt');
+  const app = await createEditedApp('a.txt');
   const { fileSystem } = app.services;
   const { listDirectory } = fileSystem;
   const getEditedUris = () =>

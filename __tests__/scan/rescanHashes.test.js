@@ -1,7 +1,7 @@
 import {
   ABC_MD5,
   createNumberedFiles,
-  createScannedList,
+  createScannedApp,
   getSourcePath,
   interceptCall,
   LATER_TIME,
@@ -10,11 +10,11 @@ import {
 
 const XYZ_MD5 = 'd16fb36f0911f878998c136191af705e';
 
-const createHashedList = (files = { 'a.txt': 'abc' }) =>
-  createScannedList(files, { includeHashes: true });
+const createHashedApp = (files = { 'a.txt': 'abc' }) =>
+  createScannedApp(files, { includeHashes: true });
 
 async function rescanAfterDamage() {
-  const app = await createHashedList();
+  const app = await createHashedApp();
   app.disk.writeFile(getSourcePath('a.txt'), 'xyz');
   return { app, result: await app.rescan() };
 }
@@ -32,7 +32,7 @@ async function cancelRescanAtHash(app, hashNumber) {
 }
 
 test('a changed file gets its new hash without a conflict', async () => {
-  const app = await createHashedList();
+  const app = await createHashedApp();
   app.disk.writeFile(getSourcePath('a.txt'), 'xyz', { modifiedAt: LATER_TIME });
   expect((await app.rescan()).hashConflictCount).toBe(0);
   expect(app.getEntry('a.txt').md5).toBe(XYZ_MD5);
@@ -65,20 +65,20 @@ describe('a different hash with the same size and date', () => {
 
 describe('the hash of an unchanged file survives', () => {
   test('cancelling', async () => {
-    const app = await createHashedList();
+    const app = await createHashedApp();
     await cancelRescanAtHash(app, 1);
     expect((await restartApp(app)).getEntry('a.txt').md5).toBe(ABC_MD5);
   });
 
   test('turning hashes off', async () => {
-    const app = await createHashedList();
+    const app = await createHashedApp();
     app.actions.updateCatalogue(app.id, { includeHashes: false });
     await app.rescan();
     expect(app.getEntry('a.txt').md5).toBe(ABC_MD5);
   });
 
   test('a failure to open the file, which is a warning', async () => {
-    const app = await createHashedList();
+    const app = await createHashedApp();
     app.disk.failPath(getSourcePath('a.txt'));
     expect((await app.rescan()).warningCount).toBe(1);
     expect(app.getEntry('a.txt')).toMatchObject({ md5: ABC_MD5, sizeBytes: 3 });
@@ -86,7 +86,7 @@ describe('the hash of an unchanged file survives', () => {
 });
 
 test('with hashes off, a changed file loses its outdated hash', async () => {
-  const app = await createHashedList();
+  const app = await createHashedApp();
   app.actions.updateCatalogue(app.id, { includeHashes: false });
   app.disk.writeFile(getSourcePath('a.txt'), 'abcdef');
   await app.rescan();
@@ -94,7 +94,7 @@ test('with hashes off, a changed file loses its outdated hash', async () => {
 });
 
 test('Continue checks the hashes that a cancelled rescan had not reached', async () => {
-  const app = await createHashedList(createNumberedFiles(20));
+  const app = await createHashedApp(createNumberedFiles(20));
   app.disk.writeFile(getSourcePath('file-19.txt'), 'xyz');
   await cancelRescanAtHash(app, 11);
   const computeHashes = jest.spyOn(app.services.fileSystem, 'computeHashes');

@@ -8,8 +8,8 @@ import {
 
 const FILES = { 'a.txt': 'alpha', 'Docs/b.txt': 'bravo!' };
 
-const verify = list => verifyCopy({ ...list, source: COPY_SOURCE });
-const describeCopy = async list => describeResults(await verify(list));
+const verify = fixture => verifyCopy({ ...fixture, source: COPY_SOURCE });
+const describeCopy = async fixture => describeResults(await verify(fixture));
 
 function moveCopyFile({ disk }, fromPath, toPath, content) {
   disk.removePath(`Copy/${fromPath}`);
@@ -41,23 +41,23 @@ describe.each([true, false])('with includeHashes %s', includeHashes => {
     for (let index = 0; index < 999; index++) {
       files[getPath(index)] = getContent(index);
     }
-    const list = await scanWithCopy(files, { includeHashes });
-    const { disk } = list;
+    const fixture = await scanWithCopy(files, { includeHashes });
+    const { disk } = fixture;
     disk.writeFile(`Copy/${getPath(1)}`, 'Content 1001');
     disk.writeFile(`Copy/${getPath(2)}`, 'content');
-    moveCopyFile(list, getPath(3), 'Set 3/renamed.bin', getContent(3));
-    moveCopyFile(list, getPath(4), 'Other/file 4.bin', getContent(4));
+    moveCopyFile(fixture, getPath(3), 'Set 3/renamed.bin', getContent(3));
+    moveCopyFile(fixture, getPath(4), 'Other/file 4.bin', getContent(4));
     disk.removePath(`Copy/${getPath(5)}`);
     disk.writeFile('Copy/Set 6/added.bin', 'content 9999');
     disk.failPath(`Copy/${getPath(7)}`);
     moveCopyFile(
-      list,
+      fixture,
       'Caf\u00e9',
       'Cafe\u0301/re\u0301sume\u0301.bin',
       getContent(999),
     );
 
-    const report = await verify(list);
+    const report = await verify(fixture);
 
     expect(
       describeResults(report).filter(line => !line.endsWith('identical')),
@@ -78,28 +78,28 @@ describe.each([true, false])('with includeHashes %s', includeHashes => {
   });
 
   test('the check changes no row', async () => {
-    const list = await scanWithCopy(FILES, { includeHashes });
-    const entriesJson = JSON.stringify(list.content.entries);
-    list.disk.writeFile('Copy/a.txt', 'ALPHA');
-    await verify(list);
-    expect(JSON.stringify(list.content.entries)).toBe(entriesJson);
+    const fixture = await scanWithCopy(FILES, { includeHashes });
+    const entriesJson = JSON.stringify(fixture.content.entries);
+    fixture.disk.writeFile('Copy/a.txt', 'ALPHA');
+    await verify(fixture);
+    expect(JSON.stringify(fixture.content.entries)).toBe(entriesJson);
   });
 });
 
 describe('hashing', () => {
   test('stored hashes need no access to the source', async () => {
-    const list = await scanWithCopy(FILES);
-    list.disk.failPath('Source');
-    list.catalogue.status = 'error';
-    expect((await verify(list)).isSuccessful).toBe(true);
+    const fixture = await scanWithCopy(FILES);
+    fixture.disk.failPath('Source');
+    fixture.catalogue.status = 'error';
+    expect((await verify(fixture)).isSuccessful).toBe(true);
   });
 
   test('nothing is hashed where sizes decide', async () => {
-    const list = await scanWithCopy(FILES, { includeHashes: false });
-    list.disk.writeFile('Copy/a.txt', 'al');
-    moveCopyFile(list, 'Docs/b.txt', 'c.txt', 'charlie');
-    const getHashedPaths = recordHashedPaths(list);
-    expect(await describeCopy(list)).toEqual([
+    const fixture = await scanWithCopy(FILES, { includeHashes: false });
+    fixture.disk.writeFile('Copy/a.txt', 'al');
+    moveCopyFile(fixture, 'Docs/b.txt', 'c.txt', 'charlie');
+    const getHashedPaths = recordHashedPaths(fixture);
+    expect(await describeCopy(fixture)).toEqual([
       'a.txt: changed (sizeDiffers)',
       'c.txt: new',
       'Docs/b.txt: missing',
@@ -108,41 +108,49 @@ describe('hashing', () => {
   });
 
   test('the copy is not hashed when its original cannot be read', async () => {
-    const list = await scanWithCopy({ a: 'alpha' }, { includeHashes: false });
-    list.disk.failPath('Source');
-    const getHashedPaths = recordHashedPaths(list);
-    expect(await describeCopy(list)).toEqual([
+    const fixture = await scanWithCopy(
+      { a: 'alpha' },
+      { includeHashes: false },
+    );
+    fixture.disk.failPath('Source');
+    const getHashedPaths = recordHashedPaths(fixture);
+    expect(await describeCopy(fixture)).toEqual([
       'a: unchecked (sourceUnreadable)',
     ]);
     expect(getHashedPaths()).toEqual([]);
   });
 
   test('an original that changed after the scan does not supply the hash', async () => {
-    const list = await scanWithCopy({ a: 'alpha' }, { includeHashes: false });
-    list.disk.writeFile('Source/a', 'ALPHA', { modifiedAt: 5000 });
-    expect(await describeCopy(list)).toEqual(['a: unchecked (sourceChanged)']);
+    const fixture = await scanWithCopy(
+      { a: 'alpha' },
+      { includeHashes: false },
+    );
+    fixture.disk.writeFile('Source/a', 'ALPHA', { modifiedAt: 5000 });
+    expect(await describeCopy(fixture)).toEqual([
+      'a: unchecked (sourceChanged)',
+    ]);
   });
 
   test('a file of unknown size is compared by hash', async () => {
-    const list = await scanWithCopy({ a: 'alpha' });
-    list.content.entries[0].sizeBytes = null;
-    moveCopyFile(list, 'a', 'b', 'alpha');
-    expect(await describeCopy(list)).toEqual(['a: moved']);
+    const fixture = await scanWithCopy({ a: 'alpha' });
+    fixture.content.entries[0].sizeBytes = null;
+    moveCopyFile(fixture, 'a', 'b', 'alpha');
+    expect(await describeCopy(fixture)).toEqual(['a: moved']);
   });
 
   test('edits are ignored', async () => {
-    const list = await scanWithCopy(FILES);
-    list.content.edits.set('a.txt', { relativePath: 'z.txt', sizeBytes: 1 });
-    expect((await verify(list)).isSuccessful).toBe(true);
+    const fixture = await scanWithCopy(FILES);
+    fixture.content.edits.set('a.txt', { relativePath: 'z.txt', sizeBytes: 1 });
+    expect((await verify(fixture)).isSuccessful).toBe(true);
   });
 });
 
 describe('moves', () => {
   test('a moved file has both paths and both hashes', async () => {
-    const list = await scanWithCopy({ a: 'alpha' });
-    moveCopyFile(list, 'a', 'b', 'alpha');
-    const [entry] = list.content.entries;
-    expect((await verify(list)).results).toMatchObject([
+    const fixture = await scanWithCopy({ a: 'alpha' });
+    moveCopyFile(fixture, 'a', 'b', 'alpha');
+    const [entry] = fixture.content.entries;
+    expect((await verify(fixture)).results).toMatchObject([
       {
         entry,
         copyEntry: { relativePath: 'b' },
@@ -153,34 +161,34 @@ describe('moves', () => {
   });
 
   test('one file in the copy accounts for one row, preferring its name', async () => {
-    const list = await scanWithCopy({ a: 'same', b: 'same' });
-    list.disk.removePath('Copy/a');
-    moveCopyFile(list, 'b', 'Docs/b', 'same');
-    expect(await describeCopy(list)).toEqual(['a: missing', 'b: moved']);
+    const fixture = await scanWithCopy({ a: 'same', b: 'same' });
+    fixture.disk.removePath('Copy/a');
+    moveCopyFile(fixture, 'b', 'Docs/b', 'same');
+    expect(await describeCopy(fixture)).toEqual(['a: missing', 'b: moved']);
   });
 
   test('a further copy of an identical file is new', async () => {
-    const list = await scanWithCopy({ a: 'alpha' });
-    list.disk.writeFile('Copy/b', 'alpha');
-    const report = await verify(list);
+    const fixture = await scanWithCopy({ a: 'alpha' });
+    fixture.disk.writeFile('Copy/b', 'alpha');
+    const report = await verify(fixture);
     expect(describeResults(report)).toEqual(['a: identical', 'b: new']);
     expect(report).toMatchObject({ isComplete: true, isSuccessful: false });
   });
 
   test('a move to an unreadable file is neither missing nor new', async () => {
-    const list = await scanWithCopy({ a: 'alpha' });
-    moveCopyFile(list, 'a', 'b', 'alpha');
-    list.disk.failPath('Copy/b');
-    expect(await describeCopy(list)).toEqual([
+    const fixture = await scanWithCopy({ a: 'alpha' });
+    moveCopyFile(fixture, 'a', 'b', 'alpha');
+    fixture.disk.failPath('Copy/b');
+    expect(await describeCopy(fixture)).toEqual([
       'a: unchecked (undecided)',
       'b: unchecked (copyUnreadable)',
     ]);
   });
 
   test('two names that differ only in normalisation stay two files', async () => {
-    const list = await scanWithCopy({ '\u00e9': 'one', 'e\u0301': 'two' });
-    list.disk.removePath('Copy/\u00e9');
-    expect((await describeCopy(list)).sort()).toEqual([
+    const fixture = await scanWithCopy({ '\u00e9': 'one', 'e\u0301': 'two' });
+    fixture.disk.removePath('Copy/\u00e9');
+    expect((await describeCopy(fixture)).sort()).toEqual([
       'e\u0301: identical',
       '\u00e9: missing',
     ]);
@@ -188,9 +196,9 @@ describe('moves', () => {
 });
 
 test('progress goes from listing to hashing, with totals', async () => {
-  const list = await scanWithCopy(FILES, { includeHashes: false });
+  const fixture = await scanWithCopy(FILES, { includeHashes: false });
   const onProgress = jest.fn();
-  await verify({ ...list, onProgress });
+  await verify({ ...fixture, onProgress });
   expect(onProgress.mock.calls[0][0].phase).toBe('listing');
   expect(onProgress.mock.lastCall[0]).toMatchObject({
     phase: 'hashing',
@@ -201,7 +209,7 @@ test('progress goes from listing to hashing, with totals', async () => {
 });
 
 test('a copy that cannot be listed rejects with its error code', async () => {
-  const list = await scanWithCopy(FILES);
-  list.disk.failPath('Copy');
-  await expect(verify(list)).rejects.toMatchObject({ code: 'accessDenied' });
+  const fixture = await scanWithCopy(FILES);
+  fixture.disk.failPath('Copy');
+  await expect(verify(fixture)).rejects.toMatchObject({ code: 'accessDenied' });
 });

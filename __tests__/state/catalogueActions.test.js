@@ -1,8 +1,8 @@
 import { getVisibleColumns } from '../../src/catalogue/columnLayout';
 import { createAppState } from '../../src/state/createAppState';
 import {
-  createList,
-  createScannedList,
+  createUnscannedApp,
+  createScannedApp,
   createSourceFakes,
   interceptCall,
   pickFiles,
@@ -25,7 +25,7 @@ const getNames = ({ store }) =>
 
 describe('start-up', () => {
   test('opens no catalogue store', async () => {
-    const { services } = await createScannedList(FILES);
+    const { services } = await createScannedApp(FILES);
     const openStore = jest.spyOn(services, 'openStore');
     createAppState(services);
     expect(openStore.mock.calls).toEqual([['app']]);
@@ -81,13 +81,13 @@ describe('the name', () => {
     ['x'.repeat(80), 'x'.repeat(80)],
     ['📷'.repeat(80), '📷'.repeat(80)],
   ])('%j is accepted', (name, expected) => {
-    const app = createList();
+    const app = createUnscannedApp();
     app.actions.updateCatalogue(app.id, { name });
     expect(getNames(startApp(app.fakes))).toEqual([expected]);
   });
 
   test.each(['', '   ', 'x'.repeat(81)])('%j is refused', name => {
-    const { actions, id } = createList();
+    const { actions, id } = createUnscannedApp();
     expect(() => actions.updateCatalogue(id, { name })).toThrow(RangeError);
     expect(() =>
       actions.createCatalogue({ source: DIRECTORY_SOURCE, name }),
@@ -99,32 +99,32 @@ describe('turning hashes on shows MD5 and SHA-256', () => {
   const HASH_KEYS = expect.arrayContaining(['md5', 'sha256']);
 
   test('in a new list', () => {
-    const app = createList({}, { includeHashes: true });
+    const app = createUnscannedApp({}, { includeHashes: true });
     expect(getVisibleKeys(app.getCatalogue())).toEqual(HASH_KEYS);
   });
 
   test('in an existing list', () => {
-    const app = createList();
+    const app = createUnscannedApp();
     app.actions.updateCatalogue(app.id, { includeHashes: true });
     expect(getVisibleKeys(app.getCatalogue())).toEqual(HASH_KEYS);
   });
 });
 
 describe('the order of lists', () => {
-  async function createTwoLists() {
-    const app = await createScannedList(FILES);
+  async function createTwoCatalogues() {
+    const app = await createScannedApp(FILES);
     app.actions.createCatalogue({ source: DIRECTORY_SOURCE, name: 'Newer' });
     return app;
   }
 
   test('puts the last edited one first', async () => {
-    const app = await createTwoLists();
+    const app = await createTwoCatalogues();
     app.actions.setEdit(app.id, 'a.txt', 'title', 'Draft');
     expect(getNames(startApp(app.fakes))).toEqual(['Holiday', 'Newer']);
   });
 
   test('ignores a change of view', async () => {
-    const app = await createTwoLists();
+    const app = await createTwoCatalogues();
     app.actions.updateCatalogue(app.id, { viewMode: 'tiles' });
     expect(getNames(app)).toEqual(['Newer', 'Holiday']);
   });
@@ -132,20 +132,20 @@ describe('the order of lists', () => {
 
 describe('opening', () => {
   test('twice at once loads one content', async () => {
-    const { fakes, id } = await createScannedList(FILES);
+    const { fakes, id } = await createScannedApp(FILES);
     const { openCatalogue } = startApp(fakes, id).actions;
     const contents = await Promise.all([openCatalogue(id), openCatalogue(id)]);
     expect(contents[1]).toBe(contents[0]);
   });
 
   test('closing frees the content', async () => {
-    const app = await createScannedList(FILES);
+    const app = await createScannedApp(FILES);
     app.actions.closeCatalogue(app.id);
     expect(app.store.getState().contentById).toEqual({});
   });
 
   test('closing does not disturb a running scan', async () => {
-    const app = createList(FILES);
+    const app = createUnscannedApp(FILES);
     interceptCall(app.services.fileSystem, 'readRange', 1, () =>
       app.actions.closeCatalogue(app.id),
     );
@@ -158,7 +158,7 @@ describe('checking access', () => {
   const checkAccess = app => app.actions.checkSourceAccess(app.id);
 
   test('a lost source sets "error" and keeps the rows viewable', async () => {
-    const app = await createScannedList(FILES);
+    const app = await createScannedApp(FILES);
     app.disk.failPath(SOURCE_PATH);
     expect(await checkAccess(app)).toBe(false);
     const restartedApp = await restartApp(app);
@@ -170,7 +170,7 @@ describe('checking access', () => {
     ['ready', undefined],
     ['partial', AbortSignal.abort()],
   ])('a source that returns is %s again', async (status, signal) => {
-    const app = createList(FILES);
+    const app = createUnscannedApp(FILES);
     await app.scan({ signal });
     app.disk.failPath(SOURCE_PATH);
     await checkAccess(app);
@@ -181,7 +181,7 @@ describe('checking access', () => {
 
   test('restores access to each picked file after a restart', async () => {
     const source = pickFiles(Object.keys(FILES));
-    const app = await restartApp(await createScannedList(FILES, { source }));
+    const app = await restartApp(await createScannedApp(FILES, { source }));
     const spy = jest.spyOn(app.services.sourcePicker, 'restoreAccess');
     await checkAccess(app);
     expect(spy.mock.calls).toEqual(source.files.map(file => [file.uri]));
@@ -189,7 +189,7 @@ describe('checking access', () => {
 
   test('the end of temporary access is not an error', async () => {
     const source = pickFiles(Object.keys(FILES), { isAccessTemporary: true });
-    const app = await createScannedList(FILES, { source });
+    const app = await createScannedApp(FILES, { source });
     app.disk.failPath(SOURCE_PATH);
     expect(await checkAccess(app)).toBe(false);
     expect(app.getCatalogue().status).toBe('ready');

@@ -1,6 +1,6 @@
 import { ErrorCode } from '../../src/runtime/errors';
 import {
-  createScannedList,
+  createScannedApp,
   getSourcePath,
   JPEG_BYTES,
   restartApp,
@@ -15,7 +15,7 @@ const readSavedCell = async (...parameters) =>
   (await restartApp(app)).getCell(...parameters);
 
 beforeEach(async () => {
-  app = await createScannedList({
+  app = await createScannedApp({
     'a.txt': 'abc',
     'b.txt': 'abc',
     'photo.jpg': JPEG_BYTES,

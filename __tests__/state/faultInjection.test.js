@@ -4,9 +4,9 @@ import { loadThumbnail } from '../../src/catalogue/thumbnails';
 import { exportCatalogue } from '../../src/export/exportCatalogue';
 import {
   ABC_MD5,
-  createList,
+  createUnscannedApp,
   createNumberedFiles,
-  createScannedList,
+  createScannedApp,
   getSourcePath,
   JPEG_BYTES,
   pickFiles,
@@ -16,7 +16,7 @@ import {
   createDirectorySource,
   createFilesSource,
 } from '../../test/fakes/fakeServices';
-import { getRows, runFaultPoints } from '../../test/faultPoints';
+import { describeEntries, runFaultPoints } from '../../test/faultPoints';
 
 const COMPOSED_NAME = 'caf\u00e9.txt';
 const DECOMPOSED_NAME = 'cafe\u0301.txt';
@@ -33,10 +33,11 @@ const PICKED_SOURCE = pickFiles(Object.keys(FILES), {
 
 afterEach(() => jest.restoreAllMocks());
 
-const getCountedRows = app => getRows(app).filter(row => !row.isRemoved);
+const describeCountedEntries = app =>
+  describeEntries(app).filter(row => !row.isRemoved);
 
-async function createFinishedList(options) {
-  const app = await createScannedList(FILES, {
+async function createAnnotatedApp(options) {
+  const app = await createScannedApp(FILES, {
     includeHashes: true,
     ...options,
   });
@@ -47,8 +48,8 @@ async function createFinishedList(options) {
   return app;
 }
 
-function expectSavedWork(app) {
-  expect(getRows(app)).toEqual(
+function expectSavedAnnotations(app) {
+  expect(describeEntries(app)).toEqual(
     expect.arrayContaining(
       [
         { name: COMPOSED_NAME, edits: { title: 'Draft' }, md5: ABC_MD5 },
@@ -67,25 +68,27 @@ function createScanScenario({ setUp, act, isRescan }) {
     act,
     async verify({ app, reference, result }) {
       if (isRescan) {
-        expectSavedWork(app);
+        expectSavedAnnotations(app);
       }
       if (result?.status === 'ready' && result.warningCount === 0) {
-        expect(getCountedRows(app)).toEqual(getCountedRows(reference));
+        expect(describeCountedEntries(app)).toEqual(
+          describeCountedEntries(reference),
+        );
       }
       expect((await act(app)).status).toBe('ready');
-      expect(getRows(app)).toEqual(getRows(reference));
+      expect(describeEntries(app)).toEqual(describeEntries(reference));
     },
   };
 }
 
 /** The change is either saved whole or, with an error, not at all. */
-function createEditScenario(act, setUp = createFinishedList) {
+function createEditScenario(act, setUp = createAnnotatedApp) {
   return {
     setUp,
     act,
     async verify({ app, reference, ...outcome }) {
       const expectedApp = 'result' in outcome ? reference : await setUp();
-      expect(getRows(app)).toEqual(getRows(expectedApp));
+      expect(describeEntries(app)).toEqual(describeEntries(expectedApp));
       expect(app.getCatalogue().rowCount).toBe(
         expectedApp.getCatalogue().rowCount,
       );
@@ -95,7 +98,7 @@ function createEditScenario(act, setUp = createFinishedList) {
 
 function createExportScenario(options) {
   return {
-    setUp: createFinishedList,
+    setUp: createAnnotatedApp,
     act: app =>
       exportCatalogue({
         services: app.services,
@@ -105,7 +108,7 @@ function createExportScenario(options) {
         options,
       }),
     verify({ app, reference, result }) {
-      expectSavedWork(app);
+      expectSavedAnnotations(app);
       expect(app.disk.getOutputPaths()).toEqual([]);
       if (result?.state !== 'done') {
         expect(app.device.savedFiles).toEqual([]);
@@ -120,8 +123,8 @@ function createExportScenario(options) {
   };
 }
 
-async function createListWithMovedFiles(options) {
-  const app = await createFinishedList(options);
+async function createAppWithMovedFiles(options) {
+  const app = await createAnnotatedApp(options);
   app.disk.failPath(SOURCE_PATH);
   for (const [path, content] of Object.entries(FILES)) {
     app.disk.writeFile(`Moved/${path}`, content);
@@ -131,17 +134,17 @@ async function createListWithMovedFiles(options) {
 
 const SCENARIOS = {
   'first scan of a directory': createScanScenario({
-    setUp: () => createList(FILES, { includeHashes: true }),
+    setUp: () => createUnscannedApp(FILES, { includeHashes: true }),
     act: app => app.scan(),
   }),
   'first scan of dropped files': createScanScenario({
-    setUp: () => createList(FILES, { source: PICKED_SOURCE }),
+    setUp: () => createUnscannedApp(FILES, { source: PICKED_SOURCE }),
     act: app => app.scan(),
   }),
   'rescan with added, changed, renamed and missing files': createScanScenario({
     isRescan: true,
     async setUp() {
-      const app = await createFinishedList();
+      const app = await createAnnotatedApp();
       ['file-0.txt', COMPOSED_NAME]
         .map(getSourcePath)
         .forEach(app.disk.removePath);
@@ -156,7 +159,7 @@ const SCENARIOS = {
   'rescan of picked files': createScanScenario({
     isRescan: true,
     async setUp() {
-      const app = await createFinishedList({ source: PICKED_SOURCE });
+      const app = await createAnnotatedApp({ source: PICKED_SOURCE });
       app.disk.removePath(getSourcePath('file-0.txt'));
       return app;
     },
@@ -164,13 +167,13 @@ const SCENARIOS = {
   }),
   'picking a directory again': createScanScenario({
     isRescan: true,
-    setUp: createListWithMovedFiles,
+    setUp: createAppWithMovedFiles,
     act: app =>
       app.scan({ mode: 'reconnect', source: createDirectorySource('Moved') }),
   }),
   'picking files again': createScanScenario({
     isRescan: true,
-    setUp: () => createListWithMovedFiles({ source: PICKED_SOURCE }),
+    setUp: () => createAppWithMovedFiles({ source: PICKED_SOURCE }),
     act: app =>
       app.scan({
         mode: 'reconnect',
@@ -194,29 +197,29 @@ const SCENARIOS = {
   'accepting a changed hash': createEditScenario(
     ({ actions, id }) => actions.acceptChangedHashes(id),
     async () => {
-      const app = await createFinishedList();
+      const app = await createAnnotatedApp();
       app.disk.writeFile(getSourcePath('file-0.txt'), 'xyz');
       await app.rescan();
       return app;
     },
   ),
   creation: {
-    setUp: createFinishedList,
+    setUp: createAnnotatedApp,
     act: ({ actions }) =>
       actions.createCatalogue({ source: PICKED_SOURCE, name: 'Picked' }),
     verify({ app }) {
-      expectSavedWork(app);
+      expectSavedAnnotations(app);
       expect(app.store.getState().catalogues).toHaveLength(1);
       expect(app.device.valuesByStoreId.size).toBe(2);
     },
   },
   deletion: {
-    setUp: createFinishedList,
+    setUp: createAnnotatedApp,
     act: ({ actions, id }) => actions.deleteCatalogue(id),
     verify({ app, ...outcome }) {
       if (app.getCatalogue() !== undefined) {
         expect(outcome).not.toHaveProperty('result');
-        expectSavedWork(app);
+        expectSavedAnnotations(app);
         expect(app.device.releasedUris).toEqual([]);
         return;
       }

@@ -4,7 +4,7 @@ import {
   loadThumbnail,
 } from '../../src/catalogue/thumbnails';
 import {
-  createScannedList,
+  createScannedApp,
   getSourcePath,
   JPEG_BYTES,
   LATER_TIME,
@@ -44,7 +44,7 @@ test.each([{ key: 'b.jpg' }, { sizeBytes: 6 }, { modifiedAt: 2000 }])(
 );
 
 test('the row and the cover on Home share one stored thumbnail', async () => {
-  const app = await createScannedList({ 'a.jpg': JPEG_BYTES });
+  const app = await createScannedApp({ 'a.jpg': JPEG_BYTES });
   const spy = jest.spyOn(app.services.thumbnailGenerator, 'createThumbnail');
   const uri = await loadThumbnail(app.services, app.id, app.getEntry('a.jpg'));
   const { coverEntry } = app.getCatalogue();
@@ -54,7 +54,7 @@ test('the row and the cover on Home share one stored thumbnail', async () => {
 
 test('a rescan removes the thumbnails of changed and dropped files only', async () => {
   const names = ['changed.jpg', 'dropped.jpg', 'kept.jpg'];
-  const app = await createScannedList(
+  const app = await createScannedApp(
     Object.fromEntries(names.map(name => [name, JPEG_BYTES])),
   );
   const uris = await Promise.all(

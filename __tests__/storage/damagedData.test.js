@@ -1,6 +1,6 @@
 import { ErrorCode } from '../../src/runtime/errors';
 import {
-  createScannedList,
+  createScannedApp,
   pickFiles,
   SOURCE_PATH,
   startApp,
@@ -18,8 +18,8 @@ const NEW_LIST = { source: createDirectorySource(SOURCE_PATH), name: 'Other' };
 
 const copyStores = ({ device }) => structuredClone(device.valuesByStoreId);
 
-async function createEditedList() {
-  const app = await createScannedList({ 'a.txt': 'abc', 'b.txt': 'abc' });
+async function createEditedApp() {
+  const app = await createScannedApp({ 'a.txt': 'abc', 'b.txt': 'abc' });
   app.actions.setEdit(app.id, 'a.txt', 'title', 'Draft');
   app.actions.removeEntries(app.id, ['b.txt']);
   app.actions.updateSettings({ sizeUnit: 'bytes' });
@@ -35,7 +35,7 @@ describe.each(DAMAGES)('%s', (code, damage) => {
   test.each(['entries', 'edits', 'removedKeys'])(
     'in the %s of a catalogue is reported and not overwritten',
     async name => {
-      const originalApp = await createEditedList();
+      const originalApp = await createEditedApp();
       const key = name === 'entries' ? `entries:${originalApp.id}` : name;
       const values = originalApp.getStoredValues();
       const app = restartWithDamage(originalApp, values, key, damage);
@@ -49,7 +49,7 @@ describe.each(DAMAGES)('%s', (code, damage) => {
   );
 
   test('in one catalogue does not stop another from opening', async () => {
-    const originalApp = await createEditedList();
+    const originalApp = await createEditedApp();
     const other = originalApp.actions.createCatalogue(NEW_LIST);
     await originalApp.actions.scanCatalogue(other.id);
     const values = originalApp.getStoredValues();
@@ -58,7 +58,7 @@ describe.each(DAMAGES)('%s', (code, damage) => {
   });
 
   test('in the index sets loadError and makes the app read-only', async () => {
-    const originalApp = await createEditedList();
+    const originalApp = await createEditedApp();
     const values = originalApp.device.valuesByStoreId.get('app');
     const app = restartWithDamage(originalApp, values, 'index', damage);
     const expectedStores = copyStores(app);
@@ -73,7 +73,7 @@ describe.each(DAMAGES)('%s', (code, damage) => {
 });
 
 test('a catalogue whose store was emptied is corrupt, not an empty list', async () => {
-  const { fakes, id, getStoredValues } = await createEditedList();
+  const { fakes, id, getStoredValues } = await createEditedApp();
   getStoredValues().clear();
   await expect(
     startApp(fakes, id).actions.openCatalogue(id),
@@ -81,7 +81,7 @@ test('a catalogue whose store was emptied is corrupt, not an empty list', async 
 });
 
 test('a damaged catalogue can be deleted', async () => {
-  const originalApp = await createScannedList(
+  const originalApp = await createScannedApp(
     { 'a.txt': 'abc' },
     { source: pickFiles(['a.txt']) },
   );
@@ -92,7 +92,7 @@ test('a damaged catalogue can be deleted', async () => {
 });
 
 test('damaged settings fall back to the defaults and keep the lists', async () => {
-  const originalApp = await createEditedList();
+  const originalApp = await createEditedApp();
   const values = originalApp.device.valuesByStoreId.get('app');
   const app = restartWithDamage(originalApp, values, 'settings', () => '{');
   expect(app.store.getState()).toMatchObject({
@@ -103,7 +103,7 @@ test('damaged settings fall back to the defaults and keep the lists', async () =
 });
 
 test('a column that a stored list does not know is appended as hidden', async () => {
-  const originalApp = await createEditedList();
+  const originalApp = await createEditedApp();
   const values = originalApp.device.valuesByStoreId.get('app');
   const app = restartWithDamage(originalApp, values, 'index', value =>
     value.replaceAll('"album",', ''),

@@ -1,8 +1,8 @@
-// Compares a list with a copy. Each entry of either side becomes a file:
+// Compares a catalogue with a copy. Each entry of either side becomes a file:
 // - `entry`, `path` (in NFC), `isCopy` and `isRemoved`.
-// - `sha256`: the list's stored hash or one read for this comparison, or null.
+// - `sha256`: the catalogue's stored hash or one read for this comparison, or null.
 // - `failure`: the VerificationReason for which there is no hash, or null.
-// - `partner`: the matching file of the other side, or null.
+// - `pairedFile`: the matching file of the other side, or null.
 import {
   filterInSteps,
   forEachInSteps,
@@ -27,7 +27,7 @@ function getInitialFailure(entry, isCopy) {
   return entry.isDirectory ? VerificationReason.SOURCE_UNREADABLE : null;
 }
 
-/** A directory takes part only if it could not be listed, to show the gap. */
+/** A directory takes part only if it could not be listed, to report the omission. */
 function* createFiles(entries, removedKeys, isCopy) {
   const files = [];
   const removedFiles = [];
@@ -41,11 +41,11 @@ function* createFiles(entries, removedKeys, isCopy) {
         isRemoved,
         sha256: isCopy ? null : entry.sha256,
         failure: getInitialFailure(entry, isCopy),
-        partner: null,
+        pairedFile: null,
       });
     }
   });
-  // Coming last, a removed row never takes the partner of a remaining one.
+  // Coming last, a removed entry never takes the match of a remaining one.
   return files.concat(removedFiles);
 }
 
@@ -76,10 +76,10 @@ function* createSizeTest(files) {
 }
 
 /** Returns the sequences of files to hash: each pair of equal size, and each unpaired file that may have moved. */
-function* planHashing(listFiles, copyFiles) {
+function* planHashing(catalogueFiles, copyFiles) {
   const unpairedCopyFiles = yield* findUnpairedFiles(copyFiles);
-  const hasListFileSize = yield* createSizeTest(
-    yield* findUnpairedFiles(listFiles),
+  const hasCatalogueFileSize = yield* createSizeTest(
+    yield* findUnpairedFiles(catalogueFiles),
   );
   const hasCopyFileSize = yield* createSizeTest(unpairedCopyFiles);
   const sequences = [];
@@ -91,71 +91,71 @@ function* planHashing(listFiles, copyFiles) {
     }
   }
 
-  yield* forEachInSteps(listFiles, file => {
-    if (file.partner === null) {
+  yield* forEachInSteps(catalogueFiles, file => {
+    if (file.pairedFile === null) {
       addSequence(hasCopyFileSize(file) ? [file] : []);
-    } else if (!file.isRemoved && !haveDifferentSizes(file, file.partner)) {
-      addSequence([file, file.partner]);
+    } else if (!file.isRemoved && !haveDifferentSizes(file, file.pairedFile)) {
+      addSequence([file, file.pairedFile]);
     }
   });
   yield* forEachInSteps(
-    yield* filterInSteps(unpairedCopyFiles, hasListFileSize),
+    yield* filterInSteps(unpairedCopyFiles, hasCatalogueFileSize),
     file => addSequence([file]),
   );
   return sequences;
 }
 
 /** Files that share a path, such as picks of one name, are told apart by content later. */
-function* pairByPath(listFiles, copyFiles) {
-  yield* pairFiles(listFiles, copyFiles, file => file.entry.key, UNIQUE);
-  yield* pairFiles(listFiles, copyFiles, file => file.path, UNIQUE);
+function* pairByPath(catalogueFiles, copyFiles) {
+  yield* pairFiles(catalogueFiles, copyFiles, file => file.entry.key, UNIQUE);
+  yield* pairFiles(catalogueFiles, copyFiles, file => file.path, UNIQUE);
 }
 
 /** Among files of equal content, the same path is preferred, then the same name. Any left at one path pair last. */
-function* pairByContent(listFiles, copyFiles) {
+function* pairByContent(catalogueFiles, copyFiles) {
   for (const getLabel of [
     file => file.path,
     file => composeText(file.entry.name),
     () => '',
   ]) {
-    yield* pairFiles(listFiles, copyFiles, file =>
+    yield* pairFiles(catalogueFiles, copyFiles, file =>
       file.sha256 === null ? null : file.sha256 + getLabel(file),
     );
   }
-  yield* pairFiles(listFiles, copyFiles, file => file.path);
+  yield* pairFiles(catalogueFiles, copyFiles, file => file.path);
 }
 
-function classifyPair(listFile, copyFile) {
+function classifyPair(catalogueFile, copyFile) {
   if (
-    canHaveContent(listFile) &&
+    canHaveContent(catalogueFile) &&
     canHaveContent(copyFile) &&
-    haveDifferentSizes(listFile, copyFile)
+    haveDifferentSizes(catalogueFile, copyFile)
   ) {
     return ['changed', VerificationReason.SIZE_DIFFERS];
   }
-  if (listFile.sha256 === null || copyFile.sha256 === null) {
-    const reason = copyFile.failure ?? listFile.failure;
+  if (catalogueFile.sha256 === null || copyFile.sha256 === null) {
+    const reason = copyFile.failure ?? catalogueFile.failure;
     return ['unchecked', reason ?? VerificationReason.UNDECIDED];
   }
-  if (listFile.sha256 !== copyFile.sha256) {
+  if (catalogueFile.sha256 !== copyFile.sha256) {
     return ['changed', VerificationReason.CONTENT_DIFFERS];
   }
-  return [listFile.path === copyFile.path ? 'identical' : 'moved', null];
+  return [catalogueFile.path === copyFile.path ? 'identical' : 'moved', null];
 }
 
 /** Returns a function that classifies an unpaired file against the unpaired `otherFiles` of the other side. */
-function* createUnpairedClassifier(otherFiles, status, getGapReason) {
+function* createUnpairedClassifier(otherFiles, status, getOmissionReason) {
   const candidates = yield* filterInSteps(otherFiles, file => !file.isRemoved);
   const hasCandidateSize = yield* createSizeTest(candidates);
   const hasUnhashedCandidateSize = yield* createSizeTest(
     yield* filterInSteps(candidates, file => file.sha256 === null),
   );
   return file => {
-    const gapReason = file.entry.isDirectory
+    const omissionReason = file.entry.isDirectory
       ? file.failure
-      : getGapReason(file.entry);
-    if (gapReason !== null) {
-      return ['unchecked', gapReason];
+      : getOmissionReason(file.entry);
+    if (omissionReason !== null) {
+      return ['unchecked', omissionReason];
     }
     const mayHaveMoved =
       file.sha256 === null
@@ -167,37 +167,37 @@ function* createUnpairedClassifier(otherFiles, status, getGapReason) {
   };
 }
 
-function createResult([status, reason], listFile, copyFile) {
+function createResult([status, reason], catalogueFile, copyFile) {
   return {
     status,
     reason,
-    relativePath: (listFile ?? copyFile).entry.relativePath,
-    entry: listFile?.entry ?? null,
+    relativePath: (catalogueFile ?? copyFile).entry.relativePath,
+    entry: catalogueFile?.entry ?? null,
     copyEntry: copyFile?.entry ?? null,
-    sha256: listFile?.sha256 ?? null,
+    sha256: catalogueFile?.sha256 ?? null,
     copySha256: copyFile?.sha256 ?? null,
   };
 }
 
-function* createResults(listFiles, copyFiles, options) {
+function* createResults(catalogueFiles, copyFiles, options) {
   const unpairedCopyFiles = yield* findUnpairedFiles(copyFiles);
-  const classifyListFile = yield* createUnpairedClassifier(
+  const classifyCatalogueFile = yield* createUnpairedClassifier(
     unpairedCopyFiles,
     'missing',
-    options.getCopyGapReason,
+    options.getCopyOmissionReason,
   );
   const classifyCopyFile = yield* createUnpairedClassifier(
-    yield* findUnpairedFiles(listFiles),
+    yield* findUnpairedFiles(catalogueFiles),
     'new',
-    options.getListGapReason,
+    options.getCatalogueOmissionReason,
   );
   const results = [];
-  yield* forEachInSteps(listFiles, file => {
+  yield* forEachInSteps(catalogueFiles, file => {
     if (!file.isRemoved) {
-      const classification = file.partner
-        ? classifyPair(file, file.partner)
-        : classifyListFile(file);
-      results.push(createResult(classification, file, file.partner));
+      const classification = file.pairedFile
+        ? classifyPair(file, file.pairedFile)
+        : classifyCatalogueFile(file);
+      results.push(createResult(classification, file, file.pairedFile));
     }
   });
   yield* forEachInSteps(unpairedCopyFiles, file => {
@@ -220,30 +220,34 @@ function* createResults(listFiles, copyFiles, options) {
  *
  * - `hashFiles(sequences)` sets `sha256` or `failure` on the files of each
  *   sequence in turn, and may skip those after a failure.
- * - `getCopyGapReason(entry)` returns why the copy's listing cannot show that a
- *   list entry is missing, or null. `getListGapReason(copyEntry)` returns why the
- *   list cannot show that a file of the copy is new, or null.
+ * - `getCopyOmissionReason(entry)` returns why the copy's listing cannot show
+ *   that `entry` is missing, or null.
+ * - `getCatalogueOmissionReason(copyEntry)` returns why the catalogue cannot show
+ *   that `copyEntry` is new, or null.
  */
 export async function compareEntries({
   entries,
   copyEntries,
   removedKeys,
   hashFiles,
-  getCopyGapReason = () => null,
-  getListGapReason = () => null,
+  getCopyOmissionReason = () => null,
+  getCatalogueOmissionReason = () => null,
 }) {
-  const listFiles = await runStepsInTimeSlices(
+  const catalogueFiles = await runStepsInTimeSlices(
     createFiles(entries, removedKeys, false),
   );
   const copyFiles = await runStepsInTimeSlices(
     createFiles(copyEntries, removedKeys, true),
   );
-  await runStepsInTimeSlices(pairByPath(listFiles, copyFiles));
+  await runStepsInTimeSlices(pairByPath(catalogueFiles, copyFiles));
   await hashFiles(
-    await runStepsInTimeSlices(planHashing(listFiles, copyFiles)),
+    await runStepsInTimeSlices(planHashing(catalogueFiles, copyFiles)),
   );
-  await runStepsInTimeSlices(pairByContent(listFiles, copyFiles));
+  await runStepsInTimeSlices(pairByContent(catalogueFiles, copyFiles));
   return runStepsInTimeSlices(
-    createResults(listFiles, copyFiles, { getCopyGapReason, getListGapReason }),
+    createResults(catalogueFiles, copyFiles, {
+      getCopyOmissionReason,
+      getCatalogueOmissionReason,
+    }),
   );
 }

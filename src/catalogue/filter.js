@@ -1,11 +1,11 @@
 import moment from 'moment';
 import { CELL_READERS, getEntryKind } from './cellValues';
-import { getIndexesByKey, getRowValues } from './queryCache';
+import { getIndexesByKey, getEntryValues } from './queryCache';
 import { filterBySearchText } from './search';
 import { runSteps } from '../runtime/steps';
 
 /**
- * A row is shown when it passes every active field. `modifiedFrom` and
+ * An entry is shown when it passes every active field. `modifiedFrom` and
  * `modifiedTo` are any time in the first and last local day, and `entryKeys` is
  * a Set. A blank cell is outside every range.
  */
@@ -30,7 +30,7 @@ function filterByRange(content, indexes, columnKey, min, max) {
     return indexes;
   }
   const values = runSteps(
-    getRowValues(content, `values:${columnKey}`, CELL_READERS[columnKey]),
+    getEntryValues(content, `values:${columnKey}`, CELL_READERS[columnKey]),
   );
   const lowerBound = min ?? -Infinity;
   const upperBound = max ?? Infinity;
@@ -44,11 +44,11 @@ function filterByKinds(content, indexes, kinds) {
   if (kinds.length === 0) {
     return indexes;
   }
-  const rowKinds = runSteps(getRowValues(content, 'kinds', getEntryKind));
-  return indexes.filter(index => kinds.includes(rowKinds[index]));
+  const entryKinds = runSteps(getEntryValues(content, 'kinds', getEntryKind));
+  return indexes.filter(index => kinds.includes(entryKinds[index]));
 }
 
-/** Keeps the rows whose key is in `keys` if `isIncluded`, and the other rows if not. */
+/** Keeps the entries whose key is in `keys` if `isIncluded`, and the other entries if not. */
 function filterByKeys({ entries }, indexes, keys, isIncluded) {
   const indexesByKey = runSteps(getIndexesByKey(entries));
   const isKept = new Array(entries.length).fill(!isIncluded);
@@ -60,7 +60,7 @@ function filterByKeys({ entries }, indexes, keys, isIncluded) {
   return indexes.filter(index => isKept[index]);
 }
 
-/** Returns those of `allIndexes`, in order, whose rows pass `filter` and are not removed. */
+/** Returns those of `allIndexes`, in order, whose entries pass `filter` and are not removed. */
 export function filterIndexes(content, allIndexes, filter) {
   let indexes = filterBySearchText(content, allIndexes, filter.searchText);
   indexes = filterByKinds(content, indexes, filter.kinds);

@@ -9,7 +9,7 @@ const IGNORED_CHARACTER_PATTERN =
 
 /** Letters and punctuation that Unicode does not decompose but that people type without the mark. */
 // prettier-ignore
-const PLAIN_SPELLINGS = {
+const FOLDED_EQUIVALENTS = {
   æ: 'ae', đ: 'd', ð: 'd', ħ: 'h', ı: 'i', ł: 'l', ø: 'o', œ: 'oe', ß: 'ss', þ: 'th', ς: 'σ',
   '‘': "'", '’': "'", '“': '"', '”': '"', '‐': '-', '–': '-', '—': '-',
 };
@@ -27,7 +27,7 @@ function foldCharacter(character) {
       .replace(IGNORED_CHARACTER_PATTERN, '')
       .replace(
         NON_ASCII_CHARACTER_PATTERN,
-        letter => PLAIN_SPELLINGS[letter] ?? letter,
+        letter => FOLDED_EQUIVALENTS[letter] ?? letter,
       );
     foldedCharacters.set(character, folded);
   }

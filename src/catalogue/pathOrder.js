@@ -6,9 +6,9 @@ import { forEachInSteps } from '../runtime/steps';
 const readPath = CELL_READERS.relativePath;
 
 /**
- * Arranges the rows that have a path in a tree of numbered nodes. The first
+ * Arranges the entries that have a path in a tree of numbered nodes. The first
  * nodes are the entries, by index, and each later one is a directory, which need
- * not have a row. `keys[node]` orders a node among its siblings.
+ * not have an entry. `keys[node]` orders a node among its siblings.
  */
 function* buildTree(content) {
   const { entries, edits } = content;
@@ -44,7 +44,7 @@ function* buildTree(content) {
     if (path === null) {
       blankIndexes.push(index);
     } else if (entry.isDirectory) {
-      // A directory's own row is the first of its children.
+      // A directory's own entry is the first of its children.
       keys[index] = '';
       getChildren(path).push(index);
     } else {

@@ -8,7 +8,7 @@ export { EMPTY_FILTER } from './filter';
 export { DEFAULT_SORT } from './sort';
 
 /**
- * Returns the entries that pass `filter`, without removed rows, ordered by
+ * Returns the entries that pass `filter`, without removed entries, ordered by
  * `sort` (`{ columnKey, isDescending }`). Edited values decide both.
  */
 export function queryEntries(content, filter, sort) {

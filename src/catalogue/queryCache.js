@@ -1,10 +1,10 @@
-// Values that a query derives from every row are cached for as long as
+// Values that a query derives from every entry are cached for as long as
 // `content.entries` lives. The generators are steps (see runtime/steps.js).
 import { forEachInSteps, mapInSteps } from '../runtime/steps';
 import { getEntryEdits } from './cellValues';
 
-/** Past this many changed rows, building again is cheaper than updating. */
-const MAX_UPDATED_ROW_COUNT = 20;
+/** Past this many changed entries, building again is cheaper than updating. */
+const MAX_UPDATED_ENTRY_COUNT = 20;
 
 const cachesByEntries = new WeakMap();
 
@@ -50,7 +50,7 @@ export function* getCachedValue(content, name, { build, update }) {
   const changedIndexes =
     record && (yield* findChangedIndexes(content, record.edits));
   const value =
-    changedIndexes && changedIndexes.length <= MAX_UPDATED_ROW_COUNT
+    changedIndexes && changedIndexes.length <= MAX_UPDATED_ENTRY_COUNT
       ? update(record.value, changedIndexes)
       : yield* build();
   records.set(name, { edits: content.edits, value });
@@ -58,7 +58,7 @@ export function* getCachedValue(content, name, { build, update }) {
 }
 
 /** Returns the cached array of `computeValue(entry, entryEdits)` for each entry. */
-export function getRowValues(content, name, computeValue) {
+export function getEntryValues(content, name, computeValue) {
   const { entries, edits } = content;
   const computeEntryValue = entry =>
     computeValue(entry, getEntryEdits(edits, entry));

@@ -6,7 +6,7 @@ const NON_METADATA_KEYS = COLUMNS.filter(
   column => column.source !== 'metadata',
 ).map(column => column.key);
 
-/** Returns the keys of the columns that can have a value. Most lists fill few metadata columns. */
+/** Returns the keys of the columns that can have a value. Most catalogues fill few metadata columns. */
 function findCandidateKeys({ entries, edits }) {
   const isKeyUsed = {};
   function markKeys(valuesByKey) {
@@ -23,7 +23,7 @@ function findCandidateKeys({ entries, edits }) {
 
 /**
  * Returns each column's first non-blank value by column key. A column that is
- * blank in every row is absent. Removed rows are skipped.
+ * blank in every entry is absent. Removed entries are skipped.
  */
 export function findSampleValues(content) {
   const { entries, edits } = content;

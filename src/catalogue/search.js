@@ -1,18 +1,18 @@
 import { CELL_READERS } from './cellValues';
 import { foldText } from './foldText';
-import { getRowValues } from './queryCache';
+import { getEntryValues } from './queryCache';
 import { runSteps } from '../runtime/steps';
 
 const { name: readName, relativePath: readPath } = CELL_READERS;
 const METADATA_READERS = ['title', 'authors', 'tags'].map(
   columnKey => CELL_READERS[columnKey],
 );
-/** Separates cells and rows. No search term contains it, so no match spans two. */
+/** Separates cells and entries. No search term contains it, so no match spans two. */
 const SEPARATOR = ' ';
 
-const searchIndexesByRowTexts = new WeakMap();
+const searchIndexesByEntryTexts = new WeakMap();
 
-function createRowText(entry, entryEdits) {
+function createEntryText(entry, entryEdits) {
   const name = readName(entry, entryEdits) ?? '';
   const path = readPath(entry, entryEdits) ?? '';
   let text = path.endsWith(name) ? path : name + SEPARATOR + path;
@@ -26,39 +26,43 @@ function createRowText(entry, entryEdits) {
 }
 
 /**
- * Returns the searched text of all rows as one string, with the offset at which
- * each row ends. Hermes scans one long string several times faster than many
+ * Returns the searched text of all entries as one string, with the offset at which
+ * each entry ends. Hermes scans one long string several times faster than many
  * short ones.
  */
 export function* getSearchIndex(content) {
-  const rowTexts = yield* getRowValues(content, 'searchTexts', createRowText);
-  if (!searchIndexesByRowTexts.has(rowTexts)) {
+  const entryTexts = yield* getEntryValues(
+    content,
+    'searchTexts',
+    createEntryText,
+  );
+  if (!searchIndexesByEntryTexts.has(entryTexts)) {
     let offset = 0;
-    const rowEndOffsets = rowTexts.map(
-      rowText => (offset += rowText.length + SEPARATOR.length),
+    const endOffsets = entryTexts.map(
+      entryText => (offset += entryText.length + SEPARATOR.length),
     );
     yield;
-    const text = rowTexts.join(SEPARATOR);
-    searchIndexesByRowTexts.set(rowTexts, { text, rowEndOffsets });
+    const text = entryTexts.join(SEPARATOR);
+    searchIndexesByEntryTexts.set(entryTexts, { text, endOffsets });
   }
-  return searchIndexesByRowTexts.get(rowTexts);
+  return searchIndexesByEntryTexts.get(entryTexts);
 }
 
-function filterByTerm(indexes, { text, rowEndOffsets }, term) {
-  const isMatch = new Uint8Array(rowEndOffsets.length);
-  let rowIndex = 0;
+function filterByTerm(indexes, { text, endOffsets }, term) {
+  const isMatch = new Uint8Array(endOffsets.length);
+  let entryIndex = 0;
   let offset = text.indexOf(term);
   while (offset !== -1) {
-    while (rowEndOffsets[rowIndex] <= offset) {
-      rowIndex += 1;
+    while (endOffsets[entryIndex] <= offset) {
+      entryIndex += 1;
     }
-    isMatch[rowIndex] = 1;
-    offset = text.indexOf(term, rowEndOffsets[rowIndex]);
+    isMatch[entryIndex] = 1;
+    offset = text.indexOf(term, endOffsets[entryIndex]);
   }
   return indexes.filter(index => isMatch[index] === 1);
 }
 
-/** Keeps the rows whose name, path, title, authors and tags together hold every word of `searchText`. */
+/** Keeps the entries whose name, path, title, authors and tags together hold every word of `searchText`. */
 export function filterBySearchText(content, indexes, searchText) {
   const terms = foldText(searchText).match(/\S+/g) ?? [];
   return terms.reduce(

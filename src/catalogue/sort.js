@@ -68,9 +68,9 @@ function repositionIndexes(order, changedIndexes, compareIndexes) {
 function* sortByColumn(content, columnKey) {
   const keys = yield* getSortKeys(content, columnKey);
   const pathOrder = yield* getAscendingIndexes(content, PATH_KEY);
-  const filledIndexes = pathOrder.filter(index => keys[index] !== null);
-  const sortedIndexes = yield* sortIndexes(filledIndexes, keys);
-  return filledIndexes.length === pathOrder.length
+  const nonBlankIndexes = pathOrder.filter(index => keys[index] !== null);
+  const sortedIndexes = yield* sortIndexes(nonBlankIndexes, keys);
+  return nonBlankIndexes.length === pathOrder.length
     ? sortedIndexes
     : sortedIndexes.concat(pathOrder.filter(index => keys[index] === null));
 }
@@ -90,22 +90,26 @@ function getAscendingIndexes(content, columnKey) {
   });
 }
 
-/** Reverses the rows that have a value and leaves the blanks last. */
-function reverseFilledRows({ entries, edits }, ascendingIndexes, columnKey) {
-  const filledCount = findFirstPosition(ascendingIndexes, index => {
+/** Reverses the entries that have a value and leaves the blanks last. */
+function reverseNonBlankIndexes(
+  { entries, edits },
+  ascendingIndexes,
+  columnKey,
+) {
+  const nonBlankCount = findFirstPosition(ascendingIndexes, index => {
     const entry = entries[index];
     return getCellValue(entry, edits.get(entry.key), columnKey) === null;
   });
   return ascendingIndexes
-    .slice(0, filledCount)
+    .slice(0, nonBlankCount)
     .reverse()
-    .concat(ascendingIndexes.slice(filledCount));
+    .concat(ascendingIndexes.slice(nonBlankCount));
 }
 
 /** Returns the indexes of `content.entries` in sorted order. Descending is the reverse, except that blanks stay last. */
 export function* getSortedIndexes(content, { columnKey, isDescending }) {
   const indexes = yield* getAscendingIndexes(content, columnKey);
   return isDescending
-    ? reverseFilledRows(content, indexes, columnKey)
+    ? reverseNonBlankIndexes(content, indexes, columnKey)
     : indexes;
 }

@@ -1,7 +1,7 @@
 import { CELL_READERS } from './cellValues';
 import { getColumn } from './columns';
 import { foldText } from './foldText';
-import { getRowValues } from './queryCache';
+import { getEntryValues } from './queryCache';
 
 // A sort key is a number or a string that `<` orders, or null for a blank cell.
 
@@ -52,7 +52,7 @@ export function createSortKeyReader(columnKey) {
 
 /** Returns the cached sort key of each entry in one column. */
 export function getSortKeys(content, columnKey) {
-  return getRowValues(
+  return getEntryValues(
     content,
     `sortKeys:${columnKey}`,
     createSortKeyReader(columnKey),

@@ -13,7 +13,7 @@ const {
 const compareSizesDescending = (first, second) =>
   second.sizeBytes - first.sizeBytes;
 
-/** Calls `visitFile(entry, entryEdits, kind)` for each row whose kind is not 'directory'. */
+/** Calls `visitFile(entry, entryEdits, kind)` for each entry whose kind is not 'directory'. */
 function forEachFile(entries, edits, visitFile) {
   const hasEdits = edits.size > 0;
   entries.forEach(entry => {

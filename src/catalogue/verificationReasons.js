@@ -16,11 +16,11 @@ export const VerificationReason = Object.freeze({
 
   /** The file in the copy, or a directory around it, could not be read. */
   COPY_UNREADABLE: 'copyUnreadable',
-  /** The list has no hash and its original, or a directory around it, could not be read. */
+  /** The catalogue has no hash and its original, or a directory around it, could not be read. */
   SOURCE_UNREADABLE: 'sourceUnreadable',
-  /** The list has no hash and its original has changed size or date since the scan. */
+  /** The catalogue has no hash and its original has changed size or date since the scan. */
   SOURCE_CHANGED: 'sourceChanged',
-  /** The list has no hash and is being checked against its own source. */
+  /** The catalogue has no hash and is being checked against its own source. */
   NO_STORED_HASH: 'noStoredHash',
   /** Without photo access, Android alters the bytes of a photo or video as they are read. */
   MEDIA_ACCESS_REFUSED: 'mediaAccessRefused',
@@ -28,7 +28,7 @@ export const VerificationReason = Object.freeze({
   SYMBOLIC_LINK: 'symbolicLink',
   /** The file may have moved, but a possible match of the same size has no hash. */
   UNDECIDED: 'undecided',
-  /** The file is only in the copy, but the list is partial. */
+  /** The file is only in the copy, but the catalogue is partial. */
   PARTIAL_LIST: 'partialList',
   /** The copy's listing stopped at the entry limit. */
   LIMIT_REACHED: 'limitReached',

@@ -75,8 +75,8 @@ function* groupDuplicates(files) {
 }
 
 /**
- * Finds the rows of identical content, from scanned values, without removed
- * rows and empty files. Hashes only the files that share a size and have no
+ * Finds the entries of identical content, from scanned values, without removed
+ * entries and empty files. Hashes only the files that share a size and have no
  * stored hash. Rejects with CANCELLED on abort. Resolves to:
  * - `groups`: `{ sha256, sizeBytes, entries }`, most wasted space first.
  * - `wastedBytes`: the size of all but one file of each group.

@@ -7,7 +7,7 @@ import { forEachInSteps, runStepsInTimeSlices } from '../runtime/steps';
 import { checkMediaRedaction, isRedactable } from './mediaAccess';
 import { HASH_CONCURRENCY } from './sourceAccess';
 
-/** The hash of a file that has changed since the scan does not describe its row. */
+/** The hash of a file that has changed since the scan does not describe its entry. */
 function hasChangedSinceScan(entry, stat) {
   return ['sizeBytes', 'modifiedAt'].some(
     field => entry[field] !== null && entry[field] !== stat[field],

@@ -54,7 +54,7 @@ function* indexByUniqueKey(entries) {
  * Lists the directory `uri` depth first, without opening a file. Rejects only if
  * `uri` itself cannot be listed. Resolves to:
  * - `entries`: in no particular order. A subdirectory that cannot be listed is an
- *   unreadable entry under any `kindFilter`, so that the gap is visible.
+ *   unreadable entry under any `kindFilter`, so that the omission is visible.
  * - `entriesByKey`: a Map of the same entries.
  * - `failedPaths`: the relative paths of those subdirectories.
  * - `stopReason`: null, 'cancelled', 'limit' or 'sourceLost'.

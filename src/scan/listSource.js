@@ -18,7 +18,7 @@ import {
 } from '../runtime/steps';
 import { getKeyPath, listEntries, matchesKindFilter } from './listEntries';
 import { listPickedFiles } from './listPickedFiles';
-import { matchAmbiguousPicks, matchKeys } from './matchKeys';
+import { matchAmbiguousFiles, matchKeys } from './matchKeys';
 
 function createListing(fields) {
   return {
@@ -105,7 +105,10 @@ async function listDirectorySource(options) {
 }
 
 /** Returns the previous files that a newly picked file may stand for. */
-function getFormerPicks({ source, previous, supersededUris }, listedByKey) {
+function getFormerPickedFiles(
+  { source, previous, supersededUris },
+  listedByKey,
+) {
   const sourceUris = new Set(source.files.map(file => file.uri));
   const isFormerKey = key =>
     !sourceUris.has(key) ||
@@ -132,21 +135,21 @@ function* relatePickedListing(options, { entries: pickedEntries, stopReason }) {
     entry => entry.errorCode === null,
   );
 
-  const formerFiles = getFormerPicks(options, pickedByKey);
+  const formerFiles = getFormerPickedFiles(options, pickedByKey);
   const formerKeys = new Set(formerFiles.map(former => former.key));
   const candidates = reachableEntries.filter(
     entry => !formerKeys.has(entry.key),
   );
   const isNewKey = key => !previous.entriesByKey.has(key);
   const renamedKeys = yield* matchKeys(formerFiles, candidates, isNewKey);
-  yield* matchAmbiguousPicks(
+  yield* matchAmbiguousFiles(
     formerFiles,
     candidates.filter(entry => isNewKey(entry.key)),
     key => previous.edits.has(key) || previous.removedKeys.has(key),
     renamedKeys,
   );
 
-  // An unreachable file gets no new row if its row was dropped, or if a row of
+  // An unreachable file gets no new entry if its entry was dropped, or if an entry of
   // the same name may turn out to be its own once its size is known.
   const droppedUris = new Set(
     source.files.filter(file => file.isDropped).map(file => file.uri),
@@ -165,15 +168,15 @@ function* relatePickedListing(options, { entries: pickedEntries, stopReason }) {
     const previousEntry = previous.entriesByKey.get(entry.key);
     const isReachable = entry.errorCode === null;
     if (previousEntry === undefined) {
-      const isAccountedFor =
+      const shouldOmit =
         !isReachable &&
         (droppedUris.has(entry.key) || formerNames.has(entry.name));
-      if (matchesKindFilter(entry, kindFilter) && !isAccountedFor) {
+      if (matchesKindFilter(entry, kindFilter) && !shouldOmit) {
         entries.push(entry);
       }
       return;
     }
-    // Adding files leaves the finished rows of earlier picks as they are.
+    // Adding files leaves the finished entries of earlier picks as they are.
     if (
       mode === 'add' &&
       !isReachable &&

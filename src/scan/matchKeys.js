@@ -56,26 +56,26 @@ export function* matchKeys(formerFiles, entries, isNewKey) {
  * The rest pair in order, unless `hasAnnotation(key)`: an edit or a removal must
  * not move to a file that may be another one.
  */
-export function* matchAmbiguousPicks(
+export function* matchAmbiguousFiles(
   formerFiles,
   newEntries,
   hasAnnotation,
   renamedKeys,
 ) {
   const matchedKeys = new Set(renamedKeys.values());
-  const createPairable = file => ({ file, partner: null });
-  const formerSide = formerFiles
+  const createPairingItem = file => ({ file, pairedFile: null });
+  const formerItems = formerFiles
     .filter(({ key, sizeBytes }) => sizeBytes !== null && !renamedKeys.has(key))
-    .map(createPairable);
-  const newSide = newEntries
+    .map(createPairingItem);
+  const newItems = newEntries
     .filter(({ key }) => !matchedKeys.has(key))
-    .map(createPairable);
+    .map(createPairingItem);
   const getSizeAndName = ({ file }) =>
     `${file.sizeBytes}/${composeText(file.relativePath)}`;
 
   yield* pairFiles(
-    formerSide,
-    newSide,
+    formerItems,
+    newItems,
     item =>
       item.file.modifiedAt
         ? `${item.file.modifiedAt}/${getSizeAndName(item)}`
@@ -83,13 +83,13 @@ export function* matchAmbiguousPicks(
     { isUniqueKeyRequired: true },
   );
   yield* pairFiles(
-    formerSide.filter(({ file }) => !hasAnnotation(file.key)),
-    newSide,
+    formerItems.filter(({ file }) => !hasAnnotation(file.key)),
+    newItems,
     getSizeAndName,
   );
-  for (const { file, partner } of formerSide) {
-    if (partner !== null) {
-      renamedKeys.set(file.key, partner.file.key);
+  for (const { file, pairedFile: pairedItem } of formerItems) {
+    if (pairedItem !== null) {
+      renamedKeys.set(file.key, pairedItem.file.key);
     }
   }
 }

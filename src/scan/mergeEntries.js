@@ -10,7 +10,7 @@ function hasChanged(previousEntry, listedEntry) {
   );
 }
 
-/** Returns `previousEntry` itself if nothing differs, so that an unchanged list is not saved again. */
+/** Returns `previousEntry` itself if nothing differs, so that an unchanged catalogue is not saved again. */
 function reuseEntry(previousEntry, listedEntry, shouldCheckHashes) {
   const isHashCheckPending =
     previousEntry.isHashCheckPending ||

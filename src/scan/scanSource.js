@@ -47,7 +47,7 @@ async function omitEntries(entries, omittedEntries) {
       );
 }
 
-/** Removed rows are never counted, nor is the row that only marks a failed directory in a filtered list. */
+/** Removed entries are never counted, nor is the entry that only marks a failed directory in a filtered catalogue. */
 function createCountPredicate({ previous, kindFilter }) {
   return entry =>
     !isRemoved(previous, entry) &&

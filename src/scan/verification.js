@@ -87,13 +87,13 @@ function forEachFileIdentity({ services, signal }, entries, visitIdentity) {
 }
 
 async function hasSharedFile(options, copyEntries) {
-  const listIdentities = new Set();
+  const catalogueIdentities = new Set();
   let isShared = false;
   await forEachFileIdentity(options, options.content.entries, identity =>
-    listIdentities.add(identity),
+    catalogueIdentities.add(identity),
   );
   await forEachFileIdentity(options, copyEntries, identity => {
-    isShared ||= listIdentities.has(identity);
+    isShared ||= catalogueIdentities.has(identity);
   });
   return isShared;
 }
@@ -115,7 +115,7 @@ async function checkOwnSource(options, copyEntries) {
 }
 
 /** Returns a function that gives `reason` for an entry below a directory that `entries` could not list, and otherwise `fallbackReason`. */
-function* createGapFinder(entries, reason, fallbackReason) {
+function* createOmissionFinder(entries, reason, fallbackReason) {
   const unlistedDirectories = yield* filterInSteps(
     entries,
     entry => entry.isDirectory && entry.errorCode !== null,
@@ -129,7 +129,7 @@ function* createGapFinder(entries, reason, fallbackReason) {
       : fallbackReason;
 }
 
-/** Keeps a file from being compared with itself: a row without a stored hash gets none. */
+/** Keeps a file from being compared with itself: an entry without a stored hash gets none. */
 function excludeSourceFiles(sequences) {
   return sequences.filter(([firstFile]) => {
     if (!firstFile.isCopy) {
@@ -143,7 +143,7 @@ function hasSkippedSubdirectories({ catalogue, content }, copyEntries) {
   if (shouldListSubdirectories(catalogue)) {
     return false;
   }
-  // A kind filter hides the directory rows that would tell.
+  // A kind filter hides the directory entries that would tell.
   return (
     catalogue.kindFilter !== 'all' ||
     [content.entries, copyEntries].some(entries =>
@@ -182,15 +182,15 @@ async function runVerification(options) {
         isOwnSource ? excludeSourceFiles(sequences) : sequences,
         options,
       ),
-    getCopyGapReason: await runStepsInTimeSlices(
-      createGapFinder(
+    getCopyOmissionReason: await runStepsInTimeSlices(
+      createOmissionFinder(
         copyEntries,
         VerificationReason.COPY_UNREADABLE,
         REASONS_BY_STOP_REASON[stopReason] ?? null,
       ),
     ),
-    getListGapReason: await runStepsInTimeSlices(
-      createGapFinder(
+    getCatalogueOmissionReason: await runStepsInTimeSlices(
+      createOmissionFinder(
         entries,
         VerificationReason.SOURCE_UNREADABLE,
         isPartialList ? VerificationReason.PARTIAL_LIST : null,
@@ -225,13 +225,13 @@ async function runVerification(options) {
 }
 
 /**
- * Compares the list with the picked directory `source`, or with its own source
- * if that is null. Changes neither. A directory that holds any of the list's
+ * Compares the catalogue with the picked directory `source`, or with its own source
+ * if that is null. Changes neither. A directory that holds any of the catalogue's
  * own files counts as its own source. Resolves, also after an abort, to:
  * - `results`: `{ status, reason, relativePath, entry, copyEntry, sha256,
  *   copySha256 }` for each file, in path order, with null for an absent side.
  * - `counts`: the number of results for each of VERIFICATION_STATUSES.
- * - `isComplete`: nothing is unchecked and the list is not partial.
+ * - `isComplete`: nothing is unchecked and the catalogue is not partial.
  * - `isSuccessful`: complete, with at least one file and every file identical.
  * - `isOwnSource`, and `exclusions`, which names what was left out.
  *

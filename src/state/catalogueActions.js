@@ -114,7 +114,7 @@ export function createCatalogueActions(context) {
     await completeDeletion(context, deletion);
   }
 
-  /** Releases a pick that never became a list. `replacement` is the pick that the user made instead. */
+  /** Releases a pick that never became a catalogue. `replacement` is the pick that the user made instead. */
   function discardSource(source, { replacement } = {}) {
     const keptUris = new Set(replacement ? getSourceUris(replacement) : []);
     const uris = getSourceUris(source).filter(uri => !keptUris.has(uri));

@@ -27,7 +27,7 @@ export function hasTemporaryAccess(source) {
   );
 }
 
-/** The record of a list that has not been scanned. It is `partial`, so it offers Continue. */
+/** The record of a catalogue that has not been scanned. It is `partial`, so it offers Continue. */
 export function createCatalogueRecord({
   source,
   name,

@@ -19,7 +19,7 @@ async function releaseUnusedAccess({ services, repository }, uris) {
   }
 }
 
-/** An unreleased grant harms nothing: the system prunes the oldest ones. */
+/** An unreleased grant has no effect: the system prunes the oldest ones. */
 export function tryReleaseUnusedAccess(context, uris) {
   return releaseUnusedAccess(context, uris).catch(() => {});
 }

@@ -31,7 +31,7 @@ function omitColumn(entryEdits, columnKey) {
   return otherEdits;
 }
 
-/** Actions on the rows of an opened catalogue. */
+/** Actions on the entries of an opened catalogue. */
 export function createEditActions({ repository }) {
   function getContent(id) {
     const content = repository.findContent(id);
@@ -52,7 +52,7 @@ export function createEditActions({ repository }) {
     return entry;
   }
 
-  /** Saves `content`, which differs from the open content only in the rows of `entryKeys`. */
+  /** Saves `content`, which differs from the open content only in the entries of `entryKeys`. */
   function commitContent(id, content, entryKeys, recordChanges, writeContent) {
     const patch = {
       ...recordChanges,
@@ -128,7 +128,7 @@ export function createEditActions({ repository }) {
     commitRemovedKeys(id, removedKeys, entryKeys);
   }
 
-  /** Removed rows keep their conflict, because the user was not shown it. */
+  /** Removed entries keep their conflict, because the user was not shown it. */
   function acceptChangedHashes(id) {
     const content = getContent(id);
     const acceptedEntries = [...content.hashConflicts]

@@ -1,5 +1,5 @@
-// The source of a list of picked files is an array of `{ uri, name,
-// isAccessTemporary }`. A file whose row was dropped stays in it, with `isDropped`
+// The source of a catalogue of picked files is an array of `{ uri, name,
+// isAccessTemporary }`. A file whose entry was dropped stays in it, with `isDropped`
 // and its last `sizeBytes`, so that its edits apply again if it returns.
 
 /** A URI that is picked again appears once, with its latest access. */

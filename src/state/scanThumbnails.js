@@ -22,7 +22,7 @@ export function createThumbnailOptions(services, id, source) {
       try {
         await loadThumbnail(services, id, entry, { isPersistent: true });
       } catch (error) {
-        // A picture that cannot be decoded is still a valid row.
+        // An image that cannot be decoded is still a valid entry.
         if (error.code === ErrorCode.DISK_FULL) {
           throw error;
         }

@@ -55,7 +55,7 @@ function countEntry(counts, content, entry, sign) {
   counts.hashConflictCount += entry.conflictingHashes === null ? 0 : sign;
 }
 
-/** Returns the counts of `totals` after a change to only the rows of `entryKeys`. */
+/** Returns the counts of `totals` after a change to only the entries of `entryKeys`. */
 export function updateCounts(totals, previousContent, content, entryKeys) {
   const counts = copyCounts(totals);
   new Set(entryKeys).forEach(entryKey => {
@@ -74,7 +74,7 @@ function createCoverEntry(entry) {
   return { key, uri, kind, sizeBytes, modifiedAt, readStatus };
 }
 
-/** Returns the totals that are not counts, and so cannot be updated row by row. */
+/** Returns the totals that are not counts, and so cannot be updated entry by entry. */
 export function* findMediaFields(content) {
   let isLocationRedacted = false;
   let firstImage = null;

@@ -24,20 +24,25 @@ function addEntries(entriesByKey, entries) {
 
 /** Adds the entries of the snapshot `text` to `entriesByKey`, and returns its revision. */
 function* decodeSnapshot(key, text, entriesByKey) {
-  let end = text.indexOf(ELEMENT_SEPARATOR);
-  const readElement = start =>
-    text.slice(start, end === -1 ? -']'.length : end);
-  const header = parseDocument(key, readElement('['.length), fields => fields);
-  while (end !== -1) {
-    const start = end + ELEMENT_SEPARATOR.length;
-    end = text.indexOf(ELEMENT_SEPARATOR, start);
-    addEntries(
-      entriesByKey,
-      decodeOrThrow(key, () => decodeBlock(JSON.parse(readElement(start)))),
-    );
-    if (end !== -1) {
+  let start = '['.length;
+  /** Returns the next line without the comma or bracket that ends it. */
+  function readElement() {
+    const newlineIndex = text.indexOf('\n', start);
+    const end = newlineIndex === -1 ? text.length : newlineIndex;
+    const element = text.slice(start, end - 1);
+    start = end + 1;
+    return element;
+  }
+
+  const header = parseDocument(key, readElement(), fields => fields);
+  while (start < text.length) {
+    if (entriesByKey.size > 0) {
       yield;
     }
+    addEntries(
+      entriesByKey,
+      decodeOrThrow(key, () => decodeBlock(JSON.parse(readElement()))),
+    );
   }
   if (entriesByKey.size !== header.entryCount) {
     throw createCorruptionError(
@@ -54,11 +59,11 @@ function* encodeSnapshot(entries, revision) {
     serializeDocument({ revision, entryCount: entries.length }),
   ];
   for (let start = 0; start < entries.length; start += ENTRIES_PER_BLOCK) {
-    const block = encodeBlock(entries.slice(start, start + ENTRIES_PER_BLOCK));
-    parts.push(ELEMENT_SEPARATOR, JSON.stringify(block));
-    if (entries.length > ENTRIES_PER_BLOCK) {
+    if (start > 0) {
       yield;
     }
+    const block = encodeBlock(entries.slice(start, start + ENTRIES_PER_BLOCK));
+    parts.push(ELEMENT_SEPARATOR, JSON.stringify(block));
   }
   // One join, because each concatenation would copy the whole snapshot again.
   return [...parts, ']'].join('');

@@ -6,7 +6,7 @@ import {
   EMPTY_FILTER,
   queryEntries,
 } from '../../src/catalogue/query';
-import { createRowContent, getPaths, REGIONS } from '../catalogueFixtures';
+import { createContent, getPaths, REGIONS } from '../catalogueFixtures';
 
 const PREFERENCES = { dateFormat: 'DD.MM.YYYY', region: REGIONS.germany };
 
@@ -15,9 +15,7 @@ export default function runCatalogueLogic({ input }) {
   const { formatInput } = createFormatter(PREFERENCES, PREFERENCES.region);
   const filter = { ...EMPTY_FILTER, searchText };
   return {
-    paths: getPaths(
-      queryEntries(createRowContent(paths), filter, DEFAULT_SORT),
-    ),
+    paths: getPaths(queryEntries(createContent(paths), filter, DEFAULT_SORT)),
     editorTexts: Object.entries(typedTexts).map(([columnKey, text]) => {
       const column = getColumn(columnKey);
       return formatInput(
