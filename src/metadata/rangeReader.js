@@ -6,7 +6,7 @@ import { MAX_READ_BYTES, MAX_READ_COUNT, MAX_TIME_SLICE_COUNT } from './limits';
 // On a phone, decoding 16 KB costs about as much as the call that reads it.
 const MIN_READ_BYTES = 16 * 1024;
 // That decoding cannot be interrupted, so a longer range takes several reads.
-const MAX_SEGMENT_BYTES = 256 * 1024;
+const MAX_SEGMENT_BYTES = 128 * 1024;
 
 function checkLimit(name, value, limit) {
   if (value > limit) {
