@@ -23,7 +23,7 @@ test('swiping a list offers Delete', async () => {
   expect(await app.getControl(page, 'button', /^Documents/).count()).toBe(0);
 });
 
-test('dragging a column changes the export order', async () => {
+async function dragSizeColumnDown() {
   const page = await openAppPage({ reducedMotion: 'reduce' });
   await app.createCatalogue(page, 'Documents');
   await app.tapButton(page, 'Columns');
@@ -36,6 +36,24 @@ test('dragging a column changes the export order', async () => {
     .getControl(page, 'radio', 'Basic')
     .and(page.locator('[aria-checked=false]'))
     .waitFor();
+  return page;
+}
+
+test('a dragged column is drawn at its new position', async () => {
+  const page = await dragSizeColumnDown();
+
+  const boxes = await Promise.all(
+    ['Name', 'Date modified', 'Kind', 'Size'].map(label =>
+      app.getControl(page, 'switch', label).boundingBox(),
+    ),
+  );
+
+  const offsets = boxes.map(box => box.y);
+  expect(offsets).toEqual([...offsets].sort((first, second) => first - second));
+});
+
+test('dragging a column changes the export order', async () => {
+  const page = await dragSizeColumnDown();
   await app.goBack(page);
   const { bytes } = await app.exportCatalogue(page, 'CSV');
 

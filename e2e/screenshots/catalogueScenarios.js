@@ -69,6 +69,9 @@ module.exports = [
     async run(page, capture) {
       await app.createCatalogue(page, 'Pictures', { kind: 'Images' });
       await capture('catalogue-empty-source');
+      await app.tapButton(page, 'List all kinds');
+      await app.tapButton(page, 'Done');
+      await capture('catalogue-only-folders');
     },
   },
   {

@@ -37,6 +37,10 @@ async function visitScreens(page, capture, hasLongNames) {
   await capture('row-editor');
   await app.goBack(page);
   await capture('catalogue');
+  await app.tapButton(page, 'Delete');
+  await app.tapButton(page, 'Select all');
+  await capture('catalogue-delete-mode');
+  await app.tapButton(page, 'Leave Delete mode');
   await app.tapButton(page, 'Show as tiles');
   await capture('catalogue-tiles');
   await app.tapButton(page, 'More');

@@ -25,12 +25,13 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: spacing.md,
-    padding: spacing.lg,
+    gap: spacing.sm,
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.sm,
   },
   statistic: {
     flexGrow: 1,
-    minWidth: 76,
+    minWidth: 56,
     maxWidth: '100%',
     alignItems: 'center',
     gap: 2,

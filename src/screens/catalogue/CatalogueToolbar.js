@@ -33,17 +33,11 @@ export function CatalogueToolbar({ secondaryActions, primaryAction }) {
   );
 }
 
-export function DeleteToolbar({ selectedCount, onRemove }) {
+export function DeleteToolbar({ removeAction }) {
   const { strings } = useApp();
   return (
     <>
-      <Button
-        variant="destructive"
-        icon="trash-can-outline"
-        label={strings.deleteMode.formatRemove(selectedCount)}
-        disabled={selectedCount === 0}
-        onPress={onRemove}
-      />
+      <Button variant="destructive" {...removeAction} />
       <Caption style={layoutStyles.centeredText}>
         {strings.common.filesUntouched}
       </Caption>

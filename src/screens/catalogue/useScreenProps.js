@@ -2,40 +2,55 @@ import { useNavigation } from '@react-navigation/native';
 import { useApp } from '../../common/AppContext';
 import { TextButton } from '../../common/components/Button';
 import { HeaderButton } from '../../common/components/Screen';
+import { useIsLargeText } from '../../common/hooks/useFontScale';
 import { useIsLandscapePhone } from '../../common/hooks/useIsLandscapePhone';
 import { CatalogueToolbar, DeleteToolbar } from './CatalogueToolbar';
 import { useActionsSheet } from './useActionsSheet';
 
-function getDeleteModeProps(deleteMode, text, isLandscapePhone) {
+// A text button is about as wide as this many icon buttons.
+const TEXT_ACTION_SPAN = 2.2;
+
+function getDeleteModeProps(
+  deleteMode,
+  text,
+  { isLandscapePhone, isLargeText },
+) {
   const selectedCount = deleteMode.selectedKeys.size;
+  const toggleAllAction = deleteMode.isAllSelected
+    ? {
+        icon: 'select-off',
+        label: text.selectNone,
+        onPress: deleteMode.toggleAll,
+      }
+    : {
+        icon: 'select-all',
+        label: text.selectAll,
+        onPress: deleteMode.toggleAll,
+      };
+  const removeAction = {
+    icon: 'trash-can-outline',
+    label: text.formatRemove(selectedCount),
+    disabled: selectedCount === 0,
+    onPress: deleteMode.removeSelected,
+  };
+  const headerActions = isLandscapePhone
+    ? [toggleAllAction, removeAction]
+    : [toggleAllAction];
   return {
     title: text.formatSelected(selectedCount),
     leading: (
       <HeaderButton icon="close" label={text.exit} onPress={deleteMode.exit} />
     ),
-    actionCount: isLandscapePhone ? 5 : 2,
-    actions: (
-      <>
-        <TextButton
-          color="onHeader"
-          label={deleteMode.isAllSelected ? text.selectNone : text.selectAll}
-          onPress={deleteMode.toggleAll}
-        />
-        {isLandscapePhone && (
-          <TextButton
-            color="onHeader"
-            label={text.formatRemove(selectedCount)}
-            disabled={selectedCount === 0}
-            onPress={deleteMode.removeSelected}
-          />
-        )}
-      </>
+    actionCount: headerActions.length * (isLargeText ? 1 : TEXT_ACTION_SPAN),
+    actions: headerActions.map(({ icon, ...action }) =>
+      isLargeText ? (
+        <HeaderButton key={icon} icon={icon} {...action} />
+      ) : (
+        <TextButton key={icon} color="onHeader" {...action} />
+      ),
     ),
     footer: isLandscapePhone ? null : (
-      <DeleteToolbar
-        selectedCount={selectedCount}
-        onRemove={deleteMode.removeSelected}
-      />
+      <DeleteToolbar removeAction={removeAction} />
     ),
   };
 }
@@ -51,9 +66,13 @@ export function useScreenProps({
   const { strings } = useApp();
   const navigation = useNavigation();
   const isLandscapePhone = useIsLandscapePhone();
+  const isLargeText = useIsLargeText();
   const showActionsSheet = useActionsSheet(catalogue, content, scanActions);
   if (deleteMode.isActive) {
-    return getDeleteModeProps(deleteMode, strings.deleteMode, isLandscapePhone);
+    return getDeleteModeProps(deleteMode, strings.deleteMode, {
+      isLandscapePhone,
+      isLargeText,
+    });
   }
 
   const createNavigator = routeName => () =>

@@ -85,6 +85,13 @@ export function ColumnsScreen({ route }) {
     );
   }
 
+  /** With reduced motion the list reports the drop before it has reset its drag state, which remounted rows would pick up. */
+  function finishDrag({ from, to }) {
+    requestAnimationFrame(() =>
+      updateCatalogue(moveColumn(catalogue, from, to)),
+    );
+  }
+
   function getSampleText(column) {
     if (column.key === 'name' && hiddenColumns.includes('name')) {
       return text.nameHidden;
@@ -159,15 +166,14 @@ export function ColumnsScreen({ route }) {
     >
       <ReorderableList
         data={columnOrder}
-        keyExtractor={columnKey => columnKey}
+        // The index remounts every moved row, which clears its drag offset.
+        keyExtractor={(columnKey, index) => `${index}:${columnKey}`}
         renderItem={renderItem}
         ListHeaderComponent={header}
         contentContainerStyle={layoutStyles.form}
         panGesture={panGesture}
         shouldUpdateActiveItem
-        onReorder={({ from, to }) =>
-          updateCatalogue(moveColumn(catalogue, from, to))
-        }
+        onReorder={finishDrag}
       />
     </Screen>
   );

@@ -90,6 +90,7 @@ const useStyles = createStylesHook(colors => ({
     justifyContent: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },

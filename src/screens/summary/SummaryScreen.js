@@ -147,11 +147,20 @@ export function SummaryScreen({ navigation, route }) {
                         name={getEntryName(entry, edits.get(entry.key))}
                       />
                     }
-                    detail={formatter.formatSize(
-                      getCellValue(entry, edits.get(entry.key), 'sizeBytes'),
-                    )}
+                    detail={
+                      entry.relativePath !== entry.name && entry.relativePath
+                    }
+                    detailLineCount={1}
                     trailing={
-                      <Icon name="chevron-right" color="secondaryText" />
+                      <Figure>
+                        {formatter.formatSize(
+                          getCellValue(
+                            entry,
+                            edits.get(entry.key),
+                            'sizeBytes',
+                          ),
+                        )}
+                      </Figure>
                     }
                     onPress={() =>
                       navigation.navigate('RowEditor', {

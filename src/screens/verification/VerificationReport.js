@@ -15,6 +15,7 @@ import { Sheet } from '../../common/components/Sheet';
 import { useShowSheet } from '../../common/components/SheetProvider';
 import { KindIcon, Thumbnail } from '../../common/components/Thumbnail';
 import { useExportJob } from '../../common/hooks/useExportJob';
+import { useIsLargeText } from '../../common/hooks/useFontScale';
 import { FORMAT_ICONS, layoutStyles, spacing } from '../../common/theme';
 import { exportTable } from '../../export/exportTable';
 import { createReportTable } from './reportTable';
@@ -59,6 +60,10 @@ function ResultRow({ catalogueId, result }) {
   const text = useApp().strings.verification;
   const { entry, copyEntry, status, relativePath } = result;
   const { name, kind } = entry ?? copyEntry;
+  const isLargeText = useIsLargeText();
+  const badge = (
+    <Badge label={text.statuses[status]} tone={STATUS_TONES[status]} />
+  );
   return (
     <ListRow
       accessible
@@ -69,16 +74,19 @@ function ResultRow({ catalogueId, result }) {
           <KindIcon kind={kind} />
         )
       }
-      title={<FileName name={name} />}
+      title={
+        <>
+          <FileName name={name} />
+          {isLargeText && <View style={layoutStyles.row}>{badge}</View>}
+        </>
+      }
       detail={[
         relativePath !== name && relativePath,
         text.describeResult(result),
       ]
         .filter(Boolean)
         .join('\n')}
-      trailing={
-        <Badge label={text.statuses[status]} tone={STATUS_TONES[status]} />
-      }
+      trailing={!isLargeText && badge}
     />
   );
 }
