@@ -1,14 +1,18 @@
 /** The most indexes that Array.prototype.sort, which cannot pause, orders in one call. */
 const RUN_LENGTH = 2048;
 
-function mergeTwoRuns(left, right, keys) {
+function* mergeTwoRuns(left, right, keys) {
   const leftLength = left.length;
   const rightLength = right.length;
   const merged = [];
   let leftPosition = 0;
   let rightPosition = 0;
   while (leftPosition < leftLength && rightPosition < rightLength) {
-    merged[leftPosition + rightPosition] =
+    const position = leftPosition + rightPosition;
+    if (position % RUN_LENGTH === 0) {
+      yield;
+    }
+    merged[position] =
       keys[right[rightPosition]] < keys[left[leftPosition]]
         ? right[rightPosition++]
         : left[leftPosition++];
@@ -32,6 +36,5 @@ export function* sortIndexes(indexes, keys) {
   const middle = indexes.length >>> 1;
   const left = yield* sortIndexes(indexes.slice(0, middle), keys);
   const right = yield* sortIndexes(indexes.slice(middle), keys);
-  yield;
-  return mergeTwoRuns(left, right, keys);
+  return yield* mergeTwoRuns(left, right, keys);
 }

@@ -1,7 +1,7 @@
 import { CELL_READERS } from './cellValues';
 import { foldText } from './foldText';
 import { getEntryValues } from './queryCache';
-import { runSteps } from '../runtime/steps';
+import { mapInSteps, runSteps } from '../runtime/steps';
 
 const { name: readName, relativePath: readPath } = CELL_READERS;
 const METADATA_READERS = ['title', 'authors', 'tags'].map(
@@ -38,7 +38,8 @@ export function* getSearchIndex(content) {
   );
   if (!searchIndexesByEntryTexts.has(entryTexts)) {
     let offset = 0;
-    const endOffsets = entryTexts.map(
+    const endOffsets = yield* mapInSteps(
+      entryTexts,
       entryText => (offset += entryText.length + SEPARATOR.length),
     );
     yield;

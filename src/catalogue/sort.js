@@ -1,3 +1,4 @@
+import { filterInSteps } from '../runtime/steps';
 import { getCellValue } from './cellValues';
 import { sortIndexes } from './mergeSort';
 import { sortByPath } from './pathOrder';
@@ -68,11 +69,16 @@ function repositionIndexes(order, changedIndexes, compareIndexes) {
 function* sortByColumn(content, columnKey) {
   const keys = yield* getSortKeys(content, columnKey);
   const pathOrder = yield* getAscendingIndexes(content, PATH_KEY);
-  const nonBlankIndexes = pathOrder.filter(index => keys[index] !== null);
+  const nonBlankIndexes = yield* filterInSteps(
+    pathOrder,
+    index => keys[index] !== null,
+  );
   const sortedIndexes = yield* sortIndexes(nonBlankIndexes, keys);
   return nonBlankIndexes.length === pathOrder.length
     ? sortedIndexes
-    : sortedIndexes.concat(pathOrder.filter(index => keys[index] === null));
+    : sortedIndexes.concat(
+        yield* filterInSteps(pathOrder, index => keys[index] === null),
+      );
 }
 
 function getAscendingIndexes(content, columnKey) {

@@ -76,9 +76,11 @@ export function encodeBlock(entries) {
       entry.conflictingHashes,
       key === relativePath || key === uri ? null : key,
     ];
-    while (row[row.length - 1] === null) {
-      row.pop();
+    let length = row.length;
+    while (row[length - 1] === null) {
+      length -= 1;
     }
+    row.length = length;
     return row;
   });
   return { strings: [...indexesByString.keys()], rows };

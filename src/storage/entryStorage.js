@@ -59,11 +59,11 @@ function* encodeSnapshot(entries, revision) {
     serializeDocument({ revision, entryCount: entries.length }),
   ];
   for (let start = 0; start < entries.length; start += ENTRIES_PER_BLOCK) {
-    if (start > 0) {
-      yield;
-    }
     const block = encodeBlock(entries.slice(start, start + ENTRIES_PER_BLOCK));
     parts.push(ELEMENT_SEPARATOR, JSON.stringify(block));
+    if (entries.length > ENTRIES_PER_BLOCK) {
+      yield;
+    }
   }
   // One join, because each concatenation would copy the whole snapshot again.
   return [...parts, ']'].join('');
