@@ -1,18 +1,30 @@
 import fs from 'node:fs';
+import os from 'node:os';
+import nodePath from 'node:path';
 import {
   CHANGES_BY_CONDITION,
   UNREADABLE_SAMPLE_NAMES,
 } from '../../dev/fakes/sampleChanges';
 import { createVolume, getBaseName } from '../../dev/fakes/volume';
-import { prepareSampleLibrary } from '../../dev/sample-library/sampleLibrary';
+import { writeLibrary } from '../../dev/sample-library/writeLibrary';
 
 const GENERATION_TIMEOUT_MS = 180000;
+const MEDIA_DIRECTORY = nodePath.join(
+  __dirname,
+  '../../dev/sample-library/media',
+);
 
 let manifest;
 
 beforeAll(async () => {
-  const { manifestPath } = await prepareSampleLibrary();
-  manifest = JSON.parse(fs.readFileSync(manifestPath, 'utf8'));
+  const outputDirectory = fs.mkdtempSync(
+    nodePath.join(os.tmpdir(), 'filetally-'),
+  );
+  await writeLibrary(outputDirectory, MEDIA_DIRECTORY);
+  manifest = JSON.parse(
+    fs.readFileSync(nodePath.join(outputDirectory, 'manifest.json'), 'utf8'),
+  );
+  fs.rmSync(outputDirectory, { recursive: true });
 }, GENERATION_TIMEOUT_MS);
 
 function createChangedVolume(conditionName) {

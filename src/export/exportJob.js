@@ -1,7 +1,6 @@
 import { ErrorCode, isCancellation, throwIfAborted } from '../runtime/errors';
+import { throttleProgress } from '../runtime/throttle';
 import { createOutputStream } from './outputStream';
-
-const PROGRESS_INTERVAL_MS = 100;
 
 const MIME_TYPES = {
   csv: 'text/csv',
@@ -20,14 +19,11 @@ const EMPTY_JOB = {
 };
 
 /** Passes on the first and last report of each phase, and one per interval between them. */
-function createProgressReporter(onProgress) {
-  let reportedAt = 0;
+function createProgressReporter(onProgress = () => {}) {
+  const reportProgress = throttleProgress(onProgress);
   return (phase, completedCount, totalCount) => {
     const isBoundary = completedCount === 0 || completedCount === totalCount;
-    if (isBoundary || Date.now() - reportedAt >= PROGRESS_INTERVAL_MS) {
-      reportedAt = Date.now();
-      onProgress?.({ phase, completedCount, totalCount });
-    }
+    reportProgress({ phase, completedCount, totalCount }, isBoundary);
   };
 }
 

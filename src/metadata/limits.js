@@ -7,7 +7,7 @@ export const MAX_READ_COUNT = 512;
  * About 10 seconds of parsing. Counting slices instead of reading the clock means
  * that a slow drive or a suspended app loses no values.
  */
-export const MAX_TIME_SLICE_COUNT = 300;
+export const MAX_TIME_SLICE_COUNT = 500;
 
 /** Limits per metadata block. A block past a limit is skipped. */
 export const MAX_BLOCK_BYTES = 4 * MEBIBYTE;
