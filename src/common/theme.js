@@ -93,7 +93,7 @@ export const radius = { sm: 8, md: 12, card: 15, sheet: 24, pill: 999 };
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_FORM_WIDTH = 640;
 export const MAX_FONT_SCALE = 2;
-export const DISABLED_OPACITY = 0.45;
+const DISABLED_OPACITY = 0.45;
 
 export const typography = {
   display: { fontFamily: 'Inter-Bold', fontSize: 40 },

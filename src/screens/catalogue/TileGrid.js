@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { FlatList, Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getColumn } from '../../catalogue/columns';
 import { useApp } from '../../common/AppContext';
@@ -17,7 +17,7 @@ import {
 } from '../../common/theme';
 import { getEntryAccessibility } from './entryAccessibility';
 import { EntryMarks, getMarkLabels } from './EntryMarks';
-import { useScrollReset } from './useScrollReset';
+import { FixedRowList } from './FixedRowList';
 
 const MIN_TILE_WIDTH = 104;
 const MIN_TABLET_TILE_WIDTH = 140;
@@ -97,7 +97,6 @@ export function TileGrid({
   const dimensions = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const fontScale = useFontScale();
-  const listRef = useScrollReset(catalogue.sort);
   const isTablet =
     Math.min(dimensions.width, dimensions.height) >= MIN_TABLET_SIDE;
   const minTileWidth =
@@ -115,22 +114,14 @@ export function TileGrid({
   const rowHeight = height + TILE_GAP;
 
   return (
-    <FlatList
+    <FixedRowList
       // FlatList cannot change numColumns while mounted.
       key={columnCount}
-      ref={listRef}
-      data={entries}
+      entries={entries}
+      sort={catalogue.sort}
+      rowHeight={rowHeight}
       numColumns={columnCount}
-      keyExtractor={entry => entry.key}
-      getItemLayout={(_, index) => ({
-        length: rowHeight,
-        offset: rowHeight * index,
-        index,
-      })}
       initialNumToRender={4}
-      windowSize={5}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       columnWrapperStyle={styles.row}
       renderItem={({ item }) => (
         <Tile

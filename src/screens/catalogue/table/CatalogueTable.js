@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
-import { Animated, FlatList, useWindowDimensions, View } from 'react-native';
+import { Animated, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getVisibleColumns } from '../../../catalogue/columnLayout';
 import { useSettings } from '../../../common/AppContext';
 import { useFontScale } from '../../../common/hooks/useFontScale';
 import { createStylesHook, HAS_NATIVE_DRIVER } from '../../../common/theme';
-import { useScrollReset } from '../useScrollReset';
+import { FixedRowList } from '../FixedRowList';
 import { TableHeader } from './TableHeader';
 import { createTableLayout, getMountedCells, SCROLL_STEP } from './tableLayout';
 import { TableRow } from './TableRow';
@@ -72,8 +72,6 @@ export function CatalogueTable({
       ),
     [scrollOffset],
   );
-  const listRef = useScrollReset(catalogue.sort);
-  const { rowHeight } = layout;
 
   return (
     <Animated.ScrollView
@@ -93,20 +91,12 @@ export function CatalogueTable({
           sort={catalogue.sort}
           onSort={onSort}
         />
-        <FlatList
-          ref={listRef}
+        <FixedRowList
           testID="table-rows"
-          data={entries}
-          keyExtractor={entry => entry.key}
-          getItemLayout={(_, index) => ({
-            length: rowHeight,
-            offset: rowHeight * index,
-            index,
-          })}
+          entries={entries}
+          sort={catalogue.sort}
+          rowHeight={layout.rowHeight}
           initialNumToRender={12}
-          windowSize={5}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
           renderItem={({ item }) => (
             <TableRow
               entry={item}
